@@ -151,6 +151,8 @@ export interface HardwareService {
   playHaptic(effect: HapticEffect): void;
   /** True raises the display to full brightness; false restores the user's setting. */
   setFullBrightness(isEnabled: boolean): Promise<void>;
+  /** Android's Back. The newest listener is called first; returning true consumes the press. */
+  subscribeToBackButton(listener: () => boolean): Unsubscribe;
 }
 
 export interface BackgroundService {
