@@ -1,0 +1,35 @@
+// Gemini's generateContent format.
+import { z } from 'zod';
+import type { ProviderAdapter } from './providerAdapter';
+
+const MODELS_URL = 'https://generativelanguage.googleapis.com/v1/models';
+
+const partSchema = z.object({ text: z.string().optional(), thought: z.boolean().optional() });
+const responseSchema = z.object({
+  promptFeedback: z.object({ blockReason: z.null().optional() }).optional(),
+  candidates: z.array(
+    z.object({ finishReason: z.literal('STOP'), content: z.object({ parts: z.array(partSchema) }) }),
+  ),
+});
+
+export const geminiAdapter: ProviderAdapter = {
+  buildRequest: ({ model, apiKey }, { structured, ...content }) => ({
+    url: `${MODELS_URL}/${encodeURIComponent(model.replace(/^models\//, ''))}:generateContent`,
+    headers: { 'x-goog-api-key': apiKey },
+    body: {
+      systemInstruction: structured && { role: 'user', parts: [{ text: structured.instructions }] },
+      contents: [{ role: 'user', parts: [{ text: content.userMessage }] }],
+      ...(content.disablesStorage && { store: false }),
+      generationConfig: {
+        maxOutputTokens: content.maxOutputTokens,
+        ...(structured && { responseMimeType: 'application/json', responseJsonSchema: structured.schema }),
+        ...(content.disablesReasoning && { thinkingConfig: { thinkingLevel: 'MINIMAL' } }),
+      },
+    },
+  }),
+  readAnswerText: (body) =>
+    responseSchema
+      .safeParse(body)
+      .data?.candidates[0]?.content.parts.map(({ text, thought }) => (thought ? '' : text))
+      .join(''),
+};

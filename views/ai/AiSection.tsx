@@ -1,0 +1,6 @@
+// The AI part of Settings.
+import type { ReactNode } from 'react';
+
+export function AiSection(): ReactNode {
+  return null;
+}
