@@ -1,7 +1,8 @@
 // An item's long text and barcodes, stored apart from its row.
 import type { SqlSession } from '../db/database';
 import type { Barcode } from '../models';
-import { addVocabulary, getDocumentTerms } from '../search/searchIndex';
+import { getDocumentTerms } from '../search/documentTerms';
+import { addVocabulary } from '../search/searchIndex';
 import { sanitizeText } from '../text/limits';
 
 export interface ItemText {
@@ -16,8 +17,9 @@ export interface PreparedItemText extends ItemText {
 /** Tokenizes the text. Call it before the transaction, because a long document takes seconds on a phone. */
 export async function prepareItemText({ body, barcodes }: ItemText): Promise<PreparedItemText> {
   const storedBody = body === null ? null : sanitizeText(body);
+  // The body comes first, so that the position markers are offsets into it.
   const terms = await getDocumentTerms(
-    [...barcodes.map(({ payload }) => payload), storedBody ?? ''].join('\n'),
+    [storedBody ?? '', ...barcodes.map(({ payload }) => payload)].join('\n'),
   );
   return { body: storedBody, barcodes, terms };
 }

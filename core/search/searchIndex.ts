@@ -1,37 +1,17 @@
 // Keeps text_fts, tag_fts and the vocabulary equal to the rows. Call these in the transaction that changes them.
 import type { SqlSession } from '../db/database';
-import { createYieldPoint } from '../scheduling';
-import { addIndexTerms, getIndexTerms } from '../text/terms';
+import { decodePercentEscapes, getIndexTerms } from '../text/terms';
+import { isPositionMarker } from './documentTerms';
 
-// About 2,000 characters, extended to the next whitespace where there is any.
-const TOKENIZER_BLOCK_PATTERN = /[^]{1,2000}\S{0,2000}/g;
-
-/** The short searchable fields of a row of `item`, as one SQL expression. */
-export const ITEM_HEADER_SQL = `title || ' ' || note || iif(kind = 'link', ' ' || uri, '')`;
-
-/** Tokenizes text of any length without blocking the thread. */
-export async function getDocumentTerms(text: string): Promise<string[]> {
-  const yieldIfDue = createYieldPoint();
-  const terms = new Set<string>();
-  for (const { 0: block, index } of text.matchAll(TOKENIZER_BLOCK_PATTERN)) {
-    // One more character keeps the bigram that spans two blocks of an unspaced script.
-    addIndexTerms(terms, block + text.charAt(index + block.length));
-    await yieldIfDue();
-  }
-  return [...terms];
-}
-
-/** Percent-encoded words in a URL are indexed both as written and decoded. */
-function getHeaderTerms(header: string): string[] {
-  const decodedHeader = header.replace(
-    /(?:%[0-9a-f]{2})+/gi,
-    (escapes) => new URLSearchParams(`text=${escapes}`).get('text') ?? '',
-  );
-  return getIndexTerms(decodedHeader === header ? header : `${header} ${decodedHeader}`);
-}
+/** The short searchable fields of a row of `item`, with the name that the user gave its bundle. */
+export const ITEM_HEADER_SQL = `title || ' ' || note || iif(kind = 'link', ' ' || uri, '') ||
+  coalesce((SELECT ' ' || bundle.title FROM bundle WHERE bundle.id = item.bundle_id AND bundle.is_title_edited), '')`;
 
 export function addVocabulary(sql: SqlSession, terms: readonly string[]): Promise<void> {
-  return sql.runStatement('INSERT OR IGNORE INTO term SELECT value FROM json_each(?)', [...new Set(terms)]);
+  return sql.runStatement(
+    'INSERT OR IGNORE INTO term SELECT value FROM json_each(?)',
+    [...new Set(terms)].filter((term) => !isPositionMarker(term)),
+  );
 }
 
 /** Call after a change to title, note or item_text. */
@@ -40,12 +20,20 @@ export async function indexItemText(sql: SqlSession, itemRowIds: readonly number
     `SELECT id, ${ITEM_HEADER_SQL} AS header FROM item WHERE id IN (SELECT value FROM json_each(?))`,
     itemRowIds,
   );
-  const headers = rows.map(({ id, header }) => ({ id, terms: getHeaderTerms(header) }));
+  // A URL is found both as written and by its decoded words.
+  const headers = rows.map(({ id, header }) => ({
+    id,
+    terms: getIndexTerms(`${header} ${decodePercentEscapes(header)}`),
+  }));
+  await sql.runStatement(
+    `INSERT OR REPLACE INTO item_header SELECT value ->> 0, ' ' || (value ->> 1) FROM json_each(?)`,
+    headers.map(({ id, terms }) => [id, terms.join(' ')]),
+  );
   await sql.runStatement(
     `INSERT OR REPLACE INTO text_fts (rowid, terms)
-     SELECT value ->> 0, concat_ws(' ', value ->> 1, item_text.terms)
-     FROM json_each(?) LEFT JOIN item_text ON item_id = value ->> 0`,
-    headers.map(({ id, terms }) => [id, terms.join(' ')]),
+     SELECT item_id, concat_ws(' ', item_header.terms, item_text.terms)
+     FROM item_header LEFT JOIN item_text USING (item_id) WHERE item_id IN (SELECT value FROM json_each(?))`,
+    itemRowIds,
   );
   await addVocabulary(
     sql,

@@ -22,17 +22,20 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 // Latin, Hebrew and Arabic marks, the nukta, and invisible formatting characters.
 const IGNORED_MARK_PATTERN =
-  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u093c\ufe0f\u0640\u00ad\u200c\u200d]/g;
+  /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u093c\ufe00-\ufe0f\u0640\u00ad\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const NON_ASCII_PATTERN = /[\u0080-\uffff]/;
-/** Thai, Lao, Hangul, kana and Han. */
+/** Thai, Lao, Burmese, Khmer, Hangul, kana and Han. */
 export const UNSPACED_RUN_PATTERN =
-  /([\u0e00-\u0eff\u1100-\u11ff\u3005\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)/;
+  /([\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u1100-\u11ff\u3005\u3041-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3]+)/;
+// "c#" and "c++" are words of their own, but "order#" is "order".
 const WORD_PATTERN =
-  /[\p{L}\p{N}\p{M}]+(?:(?:\+\+|#)(?![\p{L}\p{N}]))?|\p{Regional_Indicator}{2}|\p{Extended_Pictographic}/gu;
+  /[a-z]#(?![\p{L}\p{N}])|[\p{L}\p{N}\p{M}]+(?:\+\+(?!\p{L}))?|\p{Regional_Indicator}{2}|\p{Extended_Pictographic}/gu;
 const DIGIT_OR_LETTER_RUN_PATTERN = /\d+|[^\d+#]\D*/g;
-const CAMEL_BOUNDARY_PATTERN = /\p{Ll}(?=\p{Lu})|\p{Lu}(?=\p{Lu}\p{Ll})/gu;
-export const JOINER_PATTERN = /[-_'’]/g;
+const CAMEL_BOUNDARY_PATTERN = /\p{Ll}\p{M}*(?=\p{Lu})|\p{Lu}\p{M}*(?=\p{Lu}\p{M}*\p{Ll})/gu;
+export const JOINER_PATTERN = /[-\u2010\u2011_'’]/g;
+// Most chunks of Latin text: one word, with at most sentence punctuation after it.
+const PLAIN_WORD_PATTERN = /^([A-Za-z][a-z]*)[.,:;!?]?$/;
 
 export function foldText(text: string): string {
   if (!NON_ASCII_PATTERN.test(text)) return text.toLowerCase();
@@ -67,25 +70,37 @@ export function getQueryTerms(query: string): string[] {
   return [...new Set(splitTerms(query, 'query'))];
 }
 
-/** Adds each word as written, split at camelCase boundaries, without joiners, and without leading zeros. */
+/**
+ * The terms of text without whitespace: as written, split at camelCase boundaries, without joiners, and without
+ * leading zeros. A term can occur twice.
+ */
+export function getChunkTerms(chunk: string): string[] {
+  const plainWord = PLAIN_WORD_PATTERN.exec(chunk)?.[1];
+  if (plainWord) return [plainWord.toLowerCase()];
+  const spellings = [chunk, chunk.replace(CAMEL_BOUNDARY_PATTERN, '$& '), chunk.replace(JOINER_PATTERN, '')];
+  return splitTerms([...new Set(spellings)].join(' '), 'index').flatMap((term) =>
+    term.startsWith('0') ? [term, term.replace(/^0+(?=\d)/, '')] : term,
+  );
+}
+
 export function addIndexTerms(terms: Set<string>, text: string): Set<string> {
-  for (const chunk of new Set(text.split(/\s+/))) {
-    if (/^[A-Za-z][a-z]*$/.test(chunk)) {
-      terms.add(chunk.toLowerCase());
-      continue;
-    }
-    const spellings = [
-      chunk,
-      chunk.replace(CAMEL_BOUNDARY_PATTERN, '$& '),
-      chunk.replace(JOINER_PATTERN, ''),
-    ];
-    for (const spelling of new Set(spellings)) {
-      for (const term of splitTerms(spelling, 'index')) terms.add(term).add(term.replace(/^0+(?=\d)/, ''));
-    }
+  for (const chunk of new Set(text.match(/\S+/g))) {
+    for (const term of getChunkTerms(chunk)) terms.add(term);
   }
   return terms;
 }
 
 export function getIndexTerms(text: string): string[] {
   return [...addIndexTerms(new Set(), text)];
+}
+
+/** Makes the words of a URL readable. Escapes that are not UTF-8 stay as they are. */
+export function decodePercentEscapes(text: string): string {
+  return text.replace(/(?:%[0-9a-f]{2})+/gi, (escapes) => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
 }

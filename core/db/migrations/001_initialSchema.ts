@@ -39,14 +39,20 @@ CREATE INDEX item_in_queue ON item (bundle_id) WHERE status = 'queued';
 CREATE INDEX item_by_title ON item (sort_title);
 CREATE INDEX item_by_entry_title ON item (entry_sort_title);
 CREATE INDEX item_by_size ON item (size_bytes, kind) WHERE size_bytes IS NOT NULL;
-CREATE INDEX item_by_content ON item (content_key) WHERE content_key IS NOT NULL;
+CREATE INDEX item_by_content ON item (content_key, status) WHERE content_key IS NOT NULL;
 CREATE INDEX item_by_source ON item (source_app) WHERE source_app IS NOT NULL;
 
 CREATE TABLE item_text (
   item_id INTEGER PRIMARY KEY REFERENCES item ON DELETE CASCADE,
   barcodes TEXT NOT NULL,
-  body TEXT,
-  -- The index terms of body and barcodes, so that a title edit does not tokenize them again.
+  -- The term list of body and barcodes. It precedes body, so that reading it skips the body's overflow pages.
+  terms TEXT NOT NULL,
+  body TEXT
+);
+
+CREATE TABLE item_header (
+  item_id INTEGER PRIMARY KEY REFERENCES item ON DELETE CASCADE,
+  -- The index terms of the item's short fields, each with a leading space.
   terms TEXT NOT NULL
 );
 
