@@ -1,0 +1,78 @@
+// Imports a bookmark file into the library. Imported links get no job, so they are never fetched or sent.
+import type { CoreContext } from '../context';
+import { isDiskFullError, UserFacingError } from '../errors';
+import type { SharedFile } from '../models';
+import { createYieldPoint } from '../scheduling';
+import { saveBookmarks, splitIntoBatches } from './saveBookmarks';
+
+export interface BookmarkImportOptions {
+  /** An abort keeps the batches that are saved, and the import resolves with their counts. */
+  signal?: AbortSignal;
+  /** Counts distinct links. The first call comes when the whole file has been checked. */
+  onProgress?: (doneCount: number, totalCount: number) => void;
+}
+
+export interface BookmarkImportResult {
+  importedCount: number;
+  /** Entries that are no web link, or whose URL is earlier in the file or already saved. */
+  skippedCount: number;
+  /** Bookmarks whose title, note or tags were cut to fit the limits. */
+  shortenedCount: number;
+}
+
+class ImportCancelledError extends Error {}
+
+/** A file that cannot be read is refused with a UserFacingError before anything changes. */
+export async function importBookmarks(
+  context: CoreContext,
+  file: SharedFile,
+  { signal, onProgress }: BookmarkImportOptions = {},
+): Promise<BookmarkImportResult> {
+  const result = { importedCount: 0, skippedCount: 0, shortenedCount: 0 };
+  let doneCount = 0;
+  let isDataDeleted = false;
+  const unsubscribe = context.events.subscribe((event) => {
+    isDataDeleted ||= event.type === 'reset';
+  });
+  const throwIfCancelled = (): void => {
+    if (signal?.aborted || isDataDeleted) throw new ImportCancelledError();
+  };
+  const yieldIfDue = createYieldPoint();
+
+  try {
+    const { readBookmarkFile } = await import('./readBookmarkFile');
+    const { bookmarks, entryCount } = await readBookmarkFile(context.services.files, file, () => {
+      throwIfCancelled();
+      return yieldIfDue();
+    });
+    result.skippedCount = entryCount - bookmarks.length;
+    onProgress?.(0, bookmarks.length);
+    let minRowId = 0;
+    for (const batch of splitIntoBatches(bookmarks)) {
+      await yieldIfDue();
+      const { importedCount, shortenedCount, nextRowId } = await context.database.runWrite((sql) => {
+        throwIfCancelled();
+        return saveBookmarks(context, sql, batch, minRowId);
+      });
+      minRowId = nextRowId;
+      result.importedCount += importedCount;
+      result.skippedCount += batch.length - importedCount;
+      result.shortenedCount += shortenedCount;
+      doneCount += batch.length;
+      onProgress?.(doneCount, bookmarks.length);
+    }
+  } catch (error) {
+    // A refusal quotes the file, whose text can resemble a disk error.
+    if (!(error instanceof UserFacingError) && isDiskFullError(error)) {
+      throw new UserFacingError(
+        `Your phone is out of space. Bookmarks added so far: ${result.importedCount}. Free up some space, then import the file again to add the rest.`,
+      );
+    }
+    if (!(error instanceof ImportCancelledError)) throw error;
+  } finally {
+    unsubscribe();
+    // One event for the whole import: one per batch would reload every list hundreds of times.
+    if (doneCount > 0) context.events.emitEvent({ type: 'changed' });
+  }
+  return result;
+}

@@ -1,0 +1,152 @@
+// Writes one batch of bookmarks: new URLs become library items, and saved ones gain the tags.
+import { groupByKey } from '../collections';
+import type { CoreContext } from '../context';
+import type { SqlSession } from '../db/database';
+import { allocateBackdatedRowIds } from '../items/allocateRowIds';
+import { insertItems, type NewItem } from '../items/insertItems';
+import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
+import { insertItemTags, writeItemTags } from '../tags/tagItems';
+import { findOrCreateTag } from '../tags/tagRows';
+import { normalizeTitle } from '../text/limits';
+import type { Bookmark } from './normalizeBookmarks';
+
+interface BatchResult {
+  importedCount: number;
+  shortenedCount: number;
+  /** The `minRowId` of the next batch. */
+  nextRowId: number;
+}
+
+interface TagAssignment {
+  rowId: number;
+  tagNames: string[];
+}
+
+// A batch's cost is its characters, which are tokenized in the transaction, plus a fixed cost per item and tag.
+const MAX_BATCH_COST = 100_000;
+const ROW_COST = 100;
+
+/** Splits the bookmarks so that a capture waits only briefly for one batch's transaction. */
+export function splitIntoBatches(bookmarks: readonly Bookmark[]): Bookmark[][] {
+  const batches: Bookmark[][] = [];
+  let batchCost = Infinity;
+  for (const bookmark of bookmarks) {
+    if (batchCost >= MAX_BATCH_COST) {
+      batches.push([]);
+      batchCost = 0;
+    }
+    batches.at(-1)?.push(bookmark);
+    const { url, title, note, tagNames } = bookmark;
+    batchCost += url.length + title.length + note.length + ROW_COST * (1 + tagNames.length);
+  }
+  return batches;
+}
+
+function createItem(id: string, rowId: number, { url, title, note, createdAt }: Bookmark): NewItem {
+  return {
+    id,
+    rowId,
+    kind: 'link',
+    title: title || normalizeTitle(url),
+    isTitleEdited: title !== '',
+    uri: url,
+    note,
+    createdAt,
+    status: 'library',
+    reviewedAt: Date.now(),
+    extractionState: 'n/a',
+    extractionReason: 'imported_link',
+    sourceApp: null,
+    mimeType: null,
+    sizeBytes: null,
+    bundleRowId: null,
+    text: null,
+  };
+}
+
+/** By canonical URL. Where several items have one URL, the oldest. */
+async function findSavedLinks(
+  sql: SqlSession,
+  bookmarks: readonly Bookmark[],
+): Promise<Map<string, TagAssignment>> {
+  const rows = await sql.queryRows<{ canonicalUrl: string; rowId: number; names: string | null }>(
+    `SELECT content_key AS canonicalUrl, id AS rowId,
+       (SELECT group_concat(name) FROM item_tag CROSS JOIN tag ON tag.id = tag_id WHERE item_id = item.id) AS names
+     FROM item WHERE content_key IN (SELECT value FROM json_each(?)) ORDER BY +id DESC`,
+    bookmarks.map(({ canonicalUrl }) => canonicalUrl),
+  );
+  return new Map(
+    rows.map(({ canonicalUrl, rowId, names }) => [
+      canonicalUrl,
+      { rowId, tagNames: names?.split(',') ?? [] },
+    ]),
+  );
+}
+
+/** New items have no suggestions and room for every tag, so the batch is indexed once instead of once per tag. */
+async function tagNewItems(
+  context: CoreContext,
+  sql: SqlSession,
+  items: readonly TagAssignment[],
+): Promise<void> {
+  const pairs = items.flatMap(({ rowId, tagNames }) => tagNames.map((name) => ({ name, rowId })));
+  for (const [name, group] of groupByKey(pairs, (pair) => pair.name)) {
+    const { tagRowId } = await findOrCreateTag(context, sql, name);
+    await insertItemTags(sql, tagRowId, getRowIds(group), 'user');
+  }
+  await indexItemTags(sql, getRowIds(pairs));
+}
+
+/** Returns the number of items that had no room for a tag. */
+async function tagSavedItems(
+  context: CoreContext,
+  sql: SqlSession,
+  items: readonly TagAssignment[],
+): Promise<number> {
+  let fullItemCount = 0;
+  for (const [names, group] of groupByKey(items, ({ tagNames }) => tagNames.join())) {
+    fullItemCount += (await writeItemTags(context, sql, getRowIds(group), [names], 'user')).fullItemCount;
+  }
+  return fullItemCount;
+}
+
+function getRowIds(rows: readonly { rowId: number }[]): number[] {
+  return rows.map(({ rowId }) => rowId);
+}
+
+/** `bookmarks` are oldest first and have distinct URLs. New items get row ids from `minRowId` up. */
+export async function saveBookmarks(
+  context: CoreContext,
+  sql: SqlSession,
+  bookmarks: readonly Bookmark[],
+  minRowId: number,
+): Promise<BatchResult> {
+  const savedLinks = await findSavedLinks(sql, bookmarks);
+  const missingTags = bookmarks.flatMap(({ canonicalUrl, tagNames }) => {
+    const link = savedLinks.get(canonicalUrl);
+    return link
+      ? { rowId: link.rowId, tagNames: tagNames.filter((name) => !link.tagNames.includes(name)) }
+      : [];
+  });
+  const fullItemCount = await tagSavedItems(context, sql, missingTags);
+
+  const newBookmarks = bookmarks.filter(({ canonicalUrl }) => !savedLinks.has(canonicalUrl));
+  const rowIds = await allocateBackdatedRowIds(
+    sql,
+    newBookmarks.map(({ createdAt }) => createdAt),
+  );
+  const items = newBookmarks.map((bookmark, index) => ({
+    ...createItem(context.services.createUuid(), rowIds[index] as number, bookmark),
+    tagNames: bookmark.tagNames,
+  }));
+  if (items.length > 0) {
+    await insertItems(sql, items);
+    await tagNewItems(context, sql, items);
+    await scheduleIndexCompaction(sql);
+  }
+  return {
+    importedCount: items.length,
+    shortenedCount: fullItemCount + newBookmarks.filter(({ isShortened }) => isShortened).length,
+    nextRowId: Math.max(minRowId - 1, ...rowIds) + 1,
+  };
+}
