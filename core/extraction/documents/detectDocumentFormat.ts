@@ -1,0 +1,43 @@
+// Chooses a file's reader from its first bytes. The declared type only decides between kinds of text.
+import { isomorphicDecode } from '@exodus/bytes/encoding.js';
+import { decodeText } from '../../text/decodeText';
+
+export type DocumentFormat = 'zip' | 'compound' | 'email' | 'html' | 'xhtml' | 'svg' | 'text' | 'binary';
+
+export const HEADER_BYTE_COUNT = 4096;
+
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x19]/g;
+// About 8% of compressed data, and more of other binary data, decodes to such characters.
+const MAX_CONTROL_CHARACTER_RATIO = 0.02;
+const EMAIL_TYPE_PATTERN = /^(message\/rfc822|multipart\/related|application\/x-mimearchive)$/;
+
+function isBinary(text: string): boolean {
+  return (
+    (text.match(CONTROL_CHARACTER_PATTERN)?.length ?? 0) >
+    Math.max(1, text.length * MAX_CONTROL_CHARACTER_RATIO)
+  );
+}
+
+function hasEmailHeaders(text: string): boolean {
+  const [headers = ''] = text.split(/\r?\n\r?\n/, 1);
+  return (
+    /^[\w-]+:/.test(headers) && /^(mime-version: 1\.0|message-id: <|received: (from|by) )/im.test(headers)
+  );
+}
+
+export function detectDocumentFormat(
+  header: Uint8Array,
+  mimeType: string | null,
+  charset?: string,
+): DocumentFormat {
+  const signature = isomorphicDecode(header.subarray(0, 4));
+  if (signature === 'PK\x03\x04') return 'zip';
+  if (signature === '\xd0\xcf\x11\xe0') return 'compound';
+  const text = decodeText(header, charset);
+  if (isBinary(text) || /^(\{\\rtf|%!PS)/.test(text)) return 'binary';
+  if (EMAIL_TYPE_PATTERN.test(mimeType ?? '') ? /^\s*(From |[\w-]+:)/.test(text) : hasEmailHeaders(text))
+    return 'email';
+  if (mimeType === 'application/xhtml+xml') return 'xhtml';
+  if (mimeType === 'text/html' || /^\s*<(!doctype html|html)[\s>]/i.test(text)) return 'html';
+  return mimeType === 'image/svg+xml' ? 'svg' : 'text';
+}

@@ -1,0 +1,20 @@
+// An email's subject, people, body and attachment names.
+import PostalMime, { type Address } from 'postal-mime';
+import { readHtml } from '../markup/readHtml';
+import type { AppendText } from '../markup/textHandler';
+
+function formatAddress({ name, address, group }: Address): string {
+  if (group) return group.map(formatAddress).join(', ');
+  return name && address ? `${name} <${address}>` : name || address;
+}
+
+export async function readEmail(bytes: Uint8Array, appendText: AppendText): Promise<void> {
+  const { subject, from, to = [], cc = [], text, html, attachments } = await PostalMime.parse(bytes);
+  const appendLines = (lines: (string | null | undefined)[]): void =>
+    appendText(`\n\n${lines.filter(Boolean).join('\n')}\n\n`);
+  appendLines([subject, from && formatAddress(from), [...to, ...cc].map(formatAddress).join(', ')]);
+  // The plain alternative of a receipt or a newsletter is often only a link to the HTML version.
+  if (html) await readHtml(html, appendText);
+  else appendText(text ?? '');
+  appendLines(attachments.map(({ filename }) => filename));
+}

@@ -1,0 +1,137 @@
+// The driver's commands. Each validates its fields and calls core/.
+import { resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { z } from 'zod';
+import { captureShare } from '../../core/capture/captureShare';
+import type { CoreContext } from '../../core/context';
+import { moveToLibrary } from '../../core/items/moveItems';
+import { listItemIds } from '../../core/items/readItems';
+import { updateItem } from '../../core/items/updateItem';
+import { createJobRunner } from '../../core/jobs/jobRunner';
+import { LIBRARY_FILTER, SORT_ORDERS } from '../../core/models';
+import { listEntries } from '../../core/search/listEntries';
+import { deleteAllData } from '../../core/storage/deleteAllData';
+import { addTags } from '../../core/tags/tagItems';
+import { listTags } from '../../core/tags/tagRows';
+import { normalizeTagName } from '../../core/text/tagNames';
+import type { FakeNetwork } from '../fakeNetwork';
+import { serializeItems } from './serializeItems';
+
+type Command = (fields: unknown) => Promise<object | void>;
+
+const BODYLESS_STATUSES = [204, 205, 304];
+
+const getFileUri = (path: string): string => pathToFileURL(resolve(path)).href;
+
+const strings = z.array(z.string());
+const optionalString = z.string().optional();
+const nullableString = z.string().nullable().default(null);
+const sharedFile = z
+  .object({ path: z.string(), name: nullableString, mimeType: nullableString })
+  .transform(({ path, ...file }) => ({ ...file, uri: getFileUri(path), isTemporary: false }));
+
+function defineCommand<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  runCommand: (fields: z.infer<z.ZodObject<Shape>>) => Promise<object | void>,
+): Command {
+  const schema = z.object(shape);
+  return (fields) => {
+    const result = schema.safeParse(fields);
+    if (!result.success) throw new Error(z.prettifyError(result.error));
+    return runCommand(result.data);
+  };
+}
+
+/** An unknown name gives an id that no tag has. */
+async function findTagIds(context: CoreContext, names: readonly string[]): Promise<string[]> {
+  const tags = names.length > 0 ? await listTags(context) : [];
+  return names.map((name) => tags.find((tag) => tag.name === normalizeTagName(name))?.id ?? name);
+}
+
+function createCommands(context: CoreContext, network: FakeNetwork): Record<string, Command> {
+  const jobRunner = createJobRunner(context);
+  return {
+    capture: defineCommand(
+      {
+        text: nullableString,
+        subject: nullableString,
+        files: z.array(sharedFile).optional(),
+        tags: strings.default([]),
+      },
+      async ({ tags, ...share }) => {
+        const { items, failures } = await captureShare(context, share);
+        const itemIds = items.map(({ id }) => id);
+        if (tags.length > 0) await addTags(context, itemIds, tags);
+        return { ...(await serializeItems(context, itemIds)), failures };
+      },
+    ),
+    runJobs: () => jobRunner.drainJobs({ skipRetryDelays: true }),
+    listItems: async () => serializeItems(context, await listItemIds(context)),
+    updateItem: defineCommand(
+      { itemId: z.string(), title: optionalString, note: optionalString },
+      ({ itemId, ...changes }) => updateItem(context, itemId, changes),
+    ),
+    addTags: defineCommand({ itemIds: strings, tags: strings }, async ({ itemIds, tags }) => {
+      await addTags(context, itemIds, tags);
+    }),
+    moveToLibrary: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+      await moveToLibrary(context, itemIds);
+    }),
+    search: defineCommand(
+      {
+        query: z.string(),
+        tags: strings.default([]),
+        sort: z.enum(SORT_ORDERS).default('newest'),
+        includeQueue: z.boolean().default(false),
+      },
+      async ({ query, tags, sort, includeQueue }) => {
+        const tagIds = await findTagIds(context, tags);
+        const scope = includeQueue ? 'all' : 'library';
+        const startTime = performance.now();
+        const { entries } = await listEntries(
+          context,
+          { ...LIBRARY_FILTER, text: query, scope, tagIds },
+          sort,
+        );
+        const elapsedMs = performance.now() - startTime;
+        const rows = entries.map((entry) => ({
+          id: entry.id,
+          title: (entry.type === 'item' ? entry.item : entry.bundle).title,
+        }));
+        return { rows, elapsedMs };
+      },
+    ),
+    stubHttp: defineCommand(
+      {
+        status: z.int().min(200).max(599),
+        headers: z.record(z.string(), z.string()).default({}),
+        bodyBase64: z.string().default(''),
+      },
+      async ({ status, headers, bodyBase64 }) => {
+        const body = BODYLESS_STATUSES.includes(status)
+          ? null
+          : new Uint8Array(Buffer.from(bodyBase64, 'base64'));
+        network.requests.length = 0;
+        network.setHandler(() => new Response(body, { status, headers }));
+        network.setOnline(true);
+      },
+    ),
+    listHttpRequests: async () => ({ requests: network.requests }),
+    deleteAllData: () => deleteAllData(context),
+  };
+}
+
+/** The returned function takes one line of input. */
+export function createCommandRunner(
+  context: CoreContext,
+  network: FakeNetwork,
+): (line: string) => Promise<object> {
+  const commands = new Map(Object.entries(createCommands(context, network)));
+  return async (line) => {
+    const { command, ...fields } = z.looseObject({ command: z.string() }).parse(JSON.parse(line));
+    const runCommand = commands.get(command);
+    if (!runCommand)
+      throw new Error(`Unknown command=${command}; expected one of ${[...commands.keys()].join(', ')}`);
+    return (await runCommand(fields)) ?? {};
+  };
+}
