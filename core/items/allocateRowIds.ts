@@ -9,19 +9,15 @@ export async function allocateNewestRowId(sql: SqlSession, createdAt: number): P
   return Math.max(highestRowId + 1, getEpochSeconds(createdAt));
 }
 
-/** For imported and restored items: the first unused id at or after each time. Equal times keep their order. */
-export async function allocateBackdatedRowIds(
-  sql: SqlSession,
-  creationTimes: readonly number[],
-): Promise<number[]> {
-  const now = Date.now();
-  const sortedTimes = [...creationTimes.entries()].sort(([, first], [, second]) => first - second);
+/** For each sort key, the first unused id at or after its integer part. Equal keys keep their order. */
+export async function allocateUnusedRowIds(sql: SqlSession, sortKeys: readonly number[]): Promise<number[]> {
+  const sortedEntries = [...sortKeys.entries()].sort(([, first], [, second]) => first - second);
   const rowIds: number[] = [];
-  let nextRowId = 0;
+  let nextRowId = 1;
   // Every id from nextRowId up to, but not including, gapEnd is unused.
   let gapEnd = 0;
-  for (const [index, time] of sortedTimes) {
-    nextRowId = Math.max(nextRowId, getEpochSeconds(Math.min(time, now)));
+  for (const [index, sortKey] of sortedEntries) {
+    nextRowId = Math.max(nextRowId, Math.floor(sortKey));
     if (nextRowId >= gapEnd) {
       nextRowId = await sql.queryNumber(
         `WITH RECURSIVE candidate (id) AS (
@@ -34,4 +30,20 @@ export async function allocateBackdatedRowIds(
     rowIds[index] = nextRowId++;
   }
   return rowIds;
+}
+
+/**
+ * For imported items: the first unused id at or after each time, and at or after `minRowId`. With batches in time
+ * order, pass the previous batch's highest id plus one, so that no run of used ids is walked twice.
+ */
+export function allocateBackdatedRowIds(
+  sql: SqlSession,
+  creationTimes: readonly number[],
+  minRowId = 0,
+): Promise<number[]> {
+  const now = Date.now();
+  return allocateUnusedRowIds(
+    sql,
+    creationTimes.map((time) => Math.max(minRowId, Math.min(time, now) / 1000)),
+  );
 }
