@@ -23,6 +23,14 @@ const LITERAL_BRACKET_PATTERN =
 /** Each of these ends the title, note or heading before it. */
 const BOUNDARY_ELEMENTS = new Set(['dl', 'dt', 'dd', 'hr']);
 const LINE_BREAK_ELEMENTS = new Set(['br', 'p', 'li', 'div', 'blockquote']);
+const CONTAINER_ELEMENTS = new Set(['dl', 'ul', 'ol', 'a', 'h1', 'h3']);
+
+/** Ignores optional end tags. A stray </DT> would close the enclosing folder's DT, and its list with it. */
+class BookmarkParser extends Parser {
+  protected override isVoidElement(name: string): boolean {
+    return !CONTAINER_ELEMENTS.has(name);
+  }
+}
 
 /** Null for a built-in folder and for the document's own heading. */
 function getFolderName(
@@ -65,6 +73,7 @@ export async function parseBookmarkHtml({ text, yieldIfDue }: BookmarkSource): P
       url: attributes.href,
       note: attributes.description ?? '',
       tagNames: attributes.tags ? parseTagNames(attributes.tags) : [],
+      folderNames: folderStack.at(-1) ?? [],
       dateText: dateText ?? '',
     });
     bookmarks.push(bookmark);
@@ -75,7 +84,7 @@ export async function parseBookmarkHtml({ text, yieldIfDue }: BookmarkSource): P
   const isList = (name: string): boolean =>
     name === 'dl' || ((name === 'ul' || name === 'ol') && textTarget !== 'note');
 
-  const parser = new Parser({
+  const parser = new BookmarkParser({
     onopentag(name, attributes) {
       if (BOUNDARY_ELEMENTS.has(name)) textTarget = name === 'dd' ? 'note' : null;
       if (name === 'a') openAnchor(attributes);

@@ -2,7 +2,6 @@
 import { type BookmarkSource, createLineError, type RawBookmark } from './bookmarkSource';
 import { type DateCandidates, parseDate } from './parseDate';
 
-const MISSING_DATE_PATTERN = /^(|[-–—?]+|#?n\/?a|nan|null|none|undefined|unknown)$/i;
 const MAX_DATE_LENGTH = 100;
 
 /** Epoch milliseconds for each bookmark; null where the file gives no date. */
@@ -23,7 +22,8 @@ export async function resolveDates(
   for (const bookmark of bookmarks) {
     await source.yieldIfDue();
     const dateText = bookmark.dateText.trim().slice(0, MAX_DATE_LENGTH);
-    const date = MISSING_DATE_PATTERN.test(dateText) ? null : parseDate(dateText);
+    // Text without a digit, such as "n/a", stands for a missing date.
+    const date = /\p{Nd}/u.test(dateText) ? parseDate(dateText) : null;
     dates.push(date);
     if (!date || date.dayFirst === date.monthFirst) continue;
     const validOrders = (['dayFirst', 'monthFirst'] as const).filter((key) => !Number.isNaN(date[key]));
