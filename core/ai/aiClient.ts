@@ -1,7 +1,7 @@
 // Asks one provider for tags: one retry after a timeout or a 429, and one plainer request after a 400.
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { HttpError, type HttpResponse, MAX_RESPONSE_BYTES, sendHttpRequest } from '../network/httpClient';
 import type { NetworkService } from '../services';
+import { decodeText } from '../text/decodeText';
 import { anthropicAdapter } from './adapters/anthropic';
 import { customAdapter, openAiAdapter } from './adapters/chatCompletions';
 import { geminiAdapter } from './adapters/gemini';
@@ -69,7 +69,7 @@ function buildContent(
 }
 
 function interpretResponse(provider: EnabledProvider, response: HttpResponse): Attempt {
-  const body = parseJson(new TextDecoder().decode(response.body));
+  const body = parseJson(decodeText(response.body));
   const providerError = readProviderError(response.status, body);
   if (providerError) {
     const result = classifyProviderError(provider, providerError);

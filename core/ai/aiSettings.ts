@@ -148,7 +148,8 @@ export function recordKeyState(
 export async function reconcileApiKey(context: CoreContext): Promise<void> {
   const isChanged = await context.database.runWrite(async (sql) => {
     const config = await readAiConfig(sql);
-    if (await readRecordedKey(context, config)) return false;
+    const key = await readRecordedKey(context, config);
+    if (key && (config.provider === 'off' || key.scope === getKeyScope(config))) return false;
     await deleteApiKey(context.services.secrets);
     if (config.keyState === 'missing') return false;
     await writeAiConfig(sql, { ...config, keyState: 'missing' });

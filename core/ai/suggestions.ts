@@ -18,9 +18,12 @@ export async function writeSuggestions(
     await sql.queryColumn('SELECT name FROM tag ORDER BY used_at DESC'),
   );
   // Names pending on other items become known too, so that accepting them all creates one tag.
-  (await sql.queryColumn<string>('SELECT DISTINCT +name FROM tag_suggestion WHERE is_pending')).forEach(
-    matchTagName,
-  );
+  (
+    await sql.queryColumn<string>(
+      'SELECT DISTINCT +name FROM tag_suggestion WHERE is_pending OR +item_id = ?',
+      itemRowId,
+    )
+  ).forEach(matchTagName);
   await sql.runStatement(
     `INSERT OR IGNORE INTO tag_suggestion (item_id, name, confidence, is_pending)
      SELECT ?1, value ->> 0, value ->> 1,
