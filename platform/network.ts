@@ -1,0 +1,17 @@
+// Connectivity from NetInfo, and Expo's streaming fetch.
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+import { fetch } from 'expo/fetch';
+import type { NetworkService } from '../core/services';
+
+/** An unknown state counts as online. `isInternetReachable` is always false on iOS without the probe. */
+const isStateOnline = ({ isConnected }: NetInfoState): boolean => isConnected !== false;
+
+export function createNetworkService(): NetworkService {
+  // By default NetInfo polls a Google host on iOS.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    isOnline: async () => isStateOnline(await NetInfo.fetch()),
+    subscribeToOnlineState: (listener) => NetInfo.addEventListener((state) => listener(isStateOnline(state))),
+    fetch: fetch as NetworkService['fetch'],
+  };
+}
