@@ -2,13 +2,15 @@
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { z } from 'zod';
+import { saveAiSettings } from '../../core/ai/aiSettings';
+import { testAiKey } from '../../core/ai/testAiKey';
 import { captureShare } from '../../core/capture/captureShare';
 import type { CoreContext } from '../../core/context';
 import { moveToLibrary } from '../../core/items/moveItems';
 import { listItemIds } from '../../core/items/readItems';
 import { updateItem } from '../../core/items/updateItem';
 import { createJobRunner } from '../../core/jobs/jobRunner';
-import { LIBRARY_FILTER, SORT_ORDERS } from '../../core/models';
+import { AI_PROVIDERS, LIBRARY_FILTER, SORT_ORDERS } from '../../core/models';
 import { listEntries } from '../../core/search/listEntries';
 import { deleteAllData } from '../../core/storage/deleteAllData';
 import { addTags } from '../../core/tags/tagItems';
@@ -101,6 +103,19 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
         return { rows, elapsedMs };
       },
     ),
+    configureAi: defineCommand(
+      {
+        provider: z.enum(AI_PROVIDERS),
+        apiKey: optionalString,
+        model: optionalString,
+        baseUrl: optionalString,
+        autoSort: z.boolean().optional(),
+      },
+      async (settings) => {
+        await saveAiSettings(context, settings);
+      },
+    ),
+    testAiKey: () => testAiKey(context, { skipRetryDelays: true }),
     stubHttp: defineCommand(
       {
         status: z.int().min(200).max(599),
