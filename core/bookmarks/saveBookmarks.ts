@@ -134,6 +134,7 @@ export async function saveBookmarks(
   const rowIds = await allocateBackdatedRowIds(
     sql,
     newBookmarks.map(({ createdAt }) => createdAt),
+    minRowId,
   );
   const items = newBookmarks.map((bookmark, index) => ({
     ...createItem(context.services.createUuid(), rowIds[index] as number, bookmark),
