@@ -6,10 +6,12 @@ import { join, relative } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { captureShare } from '../../core/capture/captureShare';
 import { openCore } from '../../core/context';
+import { getItemDetail } from '../../core/items/readItems';
 import { createJobRunner } from '../../core/jobs/jobRunner';
 import { type EntryFilter, LIBRARY_FILTER, type Share, type SortOrder } from '../../core/models';
 import { listEntries } from '../../core/search/listEntries';
-import type { CoreServices } from '../../core/services';
+import type { CoreServices, SqliteService } from '../../core/services';
+import { listTags } from '../../core/tags/tagRows';
 import { createFakeNetwork } from '../../dev/fakeNetwork';
 import { createMemoryPreferences, createMemorySecrets } from '../../dev/memoryStores';
 import { createNodeFiles } from '../../dev/node/files';
@@ -29,6 +31,19 @@ export function createTemporaryDirectory() {
   const directory = mkdtempSync(join(tmpdir(), 'tagnook-test-'));
   cleanupCallbacks.push(() => rmSync(directory, { recursive: true, force: true }));
   return directory;
+}
+
+export const createTagNames = (length: number) => Array.from({ length }, (_, index) => `tag${index}`);
+
+/** Shared text that is captured as a bundle of links. */
+export const createUrlList = (length: number) =>
+  Array.from({ length }, (_, index) => `https://example.com/${index}`).join('\n');
+
+/** Promise.withResolvers, which Node 20 lacks. */
+export function createDeferred() {
+  let resolve: () => void;
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
 }
 
 /** Images have no text and every PDF is damaged, unless `overrides` says otherwise. */
@@ -55,12 +70,33 @@ export function createTestServices(
   };
 }
 
+function recordStatements(sqlite: SqliteService, statements: string[]): SqliteService {
+  return {
+    ...sqlite,
+    async openConnection() {
+      const connection = await sqlite.openConnection();
+      return {
+        ...connection,
+        query(statement, parameters) {
+          statements.push(statement);
+          return connection.query(statement, parameters);
+        },
+      };
+    },
+  };
+}
+
 export async function openTestCore(
   overrides: Partial<CoreServices> = {},
   dataDirectory = createTemporaryDirectory(),
 ) {
   const network = createFakeNetwork();
-  const context = await openCore(createTestServices(dataDirectory, { network, ...overrides }));
+  const services = createTestServices(dataDirectory, { network, ...overrides });
+  const executedStatements: string[] = [];
+  const context = await openCore({
+    ...services,
+    sqlite: recordStatements(services.sqlite, executedStatements),
+  });
   cleanupCallbacks.push(() => context.database.close());
   const inputDirectory = createTemporaryDirectory();
   const jobRunner = createJobRunner(context);
@@ -81,11 +117,36 @@ export async function openTestCore(
     dataDirectory,
     network,
     jobRunner,
+    executedStatements,
     createSharedFile,
     captureItems,
     captureText: async (text: string) => (await captureItems({ text }))[0],
     captureFile: async (...file: Parameters<typeof createSharedFile>) =>
       (await captureItems({ files: [createSharedFile(...file)] }))[0],
+    /** The ids of one new text item per text. */
+    async captureTexts(...texts: string[]) {
+      const itemIds: string[] = [];
+      for (const text of texts) itemIds.push((await captureItems({ text }))[0].id);
+      return itemIds;
+    },
+    getItem: (itemId: string) => getItemDetail(context, itemId),
+    getTagNames: async (itemId: string) =>
+      (await getItemDetail(context, itemId)).tags.map(({ name }) => name),
+    getTagId: async (name: string) => (await listTags(context)).find((tag) => tag.name === name).id,
+    queryColumn: (statement: string) => context.database.runRead((sql) => sql.queryColumn(statement)),
+    addSuggestion: (itemId: string, name: string) =>
+      context.database.runWrite((sql) =>
+        sql.runStatement(
+          'INSERT INTO tag_suggestion (item_id, name, confidence) SELECT id, ?, 0.9 FROM item WHERE uuid = ?',
+          name,
+          itemId,
+        ),
+      ),
+    fillDiskDuringNextCopy: () =>
+      jest.spyOn(services.files, 'copyFile').mockImplementationOnce(async (_, targetUri) => {
+        writeFileSync(new URL(targetUri), 'first half');
+        throw new Error('ENOSPC: no space left on device');
+      }),
     runJobs: () => jobRunner.drainJobs({ skipRetryDelays: true }),
     /** The titles on the first page, queue included unless `filter.scope` is set. */
     async listTitles(filter: Partial<EntryFilter> = {}, sortOrder: SortOrder = 'oldest') {
