@@ -55,8 +55,8 @@ export async function createFileDraft(
   id: string,
   file: SharedFile,
 ): Promise<ItemDraft | CaptureFailure> {
+  const partialUri = getPartialFileUri(files, id);
   try {
-    const partialUri = getPartialFileUri(files, id);
     await files.createDirectory(getItemDirectory(files, id));
     await files.copyFile(file.uri, partialUri);
     const { sizeBytes, header } = await runWithReader(files, partialUri, async (reader) => ({
@@ -72,6 +72,8 @@ export async function createFileDraft(
     const note = title === name ? '' : truncateText(name, LIMITS.noteLength);
     return { id, kind, title, uri, mimeType, sizeBytes, note, text: null };
   } catch (error) {
+    // A partial copy that filled the disk would fail the other entries and the commit.
+    await files.deletePath(partialUri).catch(() => undefined);
     return { name: file.name, reason: isDiskFullError(error) ? 'disk_full' : 'unreadable' };
   }
 }
