@@ -2,6 +2,7 @@
 // finished. A directory is never removed merely because no row names it.
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
+import type { FileService } from '../services';
 import { getItemDirectory, getOutgoingDirectory, joinUri } from './locations';
 
 const NO_PROCESS = '';
@@ -38,52 +39,56 @@ export function abandonItemFiles(sql: SqlSession, itemIds: readonly string[]): P
   return writeJournal(sql, itemIds, NO_PROCESS);
 }
 
-/** Removes reserved directories whose items were not inserted. It never rejects; see `removeAbandonedFiles`. */
-export async function discardItemFiles(context: CoreContext, itemIds: readonly string[]): Promise<void> {
-  if (itemIds.length === 0) return;
-  const { files } = context.services;
-  // Files first: on a full disk the journal cannot be written until they are gone.
-  await context.database
-    .runRead(async (sql) => {
-      for (const itemId of await excludeStoredItems(sql, itemIds))
-        await files.deletePath(getItemDirectory(files, itemId));
-      await clearJournal(sql, itemIds);
-    })
-    .catch(() => undefined);
-}
-
-function excludeStoredItems(sql: SqlSession, itemIds: readonly string[]): Promise<string[]> {
-  return sql.queryColumn(
+/** Files go first: on a full disk the journal cannot be written until they are gone. */
+async function removeItemFiles(
+  files: FileService,
+  sql: SqlSession,
+  itemIds: readonly string[],
+): Promise<void> {
+  const finishedIds = new Set(itemIds);
+  const idsWithoutRow = await sql.queryColumn<string>(
     'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM item WHERE uuid = value)',
     itemIds,
   );
+  for (const itemId of idsWithoutRow) {
+    for (const directory of [getItemDirectory(files, itemId), joinUri(getOutgoingDirectory(files), itemId)])
+      await files.deletePath(directory).catch(() => finishedIds.delete(itemId));
+  }
+  await sql.runStatement('DELETE FROM file_journal WHERE item_uuid IN (SELECT value FROM json_each(?))', [
+    ...finishedIds,
+  ]);
 }
 
-function clearJournal(sql: SqlSession, itemIds: readonly string[]): Promise<void> {
-  return sql.runStatement(
-    'DELETE FROM file_journal WHERE item_uuid IN (SELECT value FROM json_each(?))',
-    itemIds,
-  );
+/** Removes reserved directories whose items were not inserted. It never rejects; see `removeAbandonedFiles`. */
+export async function discardItemFiles(context: CoreContext, itemIds: readonly string[]): Promise<void> {
+  if (itemIds.length === 0) return;
+  await context.database
+    .runRead((sql) => removeItemFiles(context.services.files, sql, itemIds))
+    .catch(() => undefined);
 }
 
-/** The mutex is held throughout, so a restore cannot reserve an id between the read and the removal. */
-function removeNextBatch({ database, services: { files }, processId }: CoreContext): Promise<number> {
-  return database.runRead(async (sql) => {
+/**
+ * Returns the ids that it read from the journal. The mutex is held throughout, so a restore cannot reserve an
+ * id between the read and the removal.
+ */
+function removeNextBatch(context: CoreContext, afterItemId: string): Promise<string[]> {
+  return context.database.runRead(async (sql) => {
     const itemIds = await sql.queryColumn<string>(
-      `SELECT item_uuid FROM file_journal WHERE process_id <> ? LIMIT ${REMOVAL_BATCH_SIZE}`,
-      processId,
+      `SELECT item_uuid FROM file_journal WHERE item_uuid > ? AND process_id <> ?
+       ORDER BY item_uuid LIMIT ${REMOVAL_BATCH_SIZE}`,
+      afterItemId,
+      context.processId,
     );
-    if (itemIds.length === 0) return 0;
-    for (const itemId of await excludeStoredItems(sql, itemIds)) {
-      await files.deletePath(getItemDirectory(files, itemId));
-      await files.deletePath(joinUri(getOutgoingDirectory(files), itemId));
-    }
-    await clearJournal(sql, itemIds);
-    return itemIds.length;
+    if (itemIds.length > 0) await removeItemFiles(context.services.files, sql, itemIds);
+    return itemIds;
   });
 }
 
 /** It never rejects: what it cannot remove stays in the journal for the next start. */
 export async function removeAbandonedFiles(context: CoreContext): Promise<void> {
-  while ((await removeNextBatch(context).catch(() => 0)) === REMOVAL_BATCH_SIZE);
+  let afterItemId: string | undefined = '';
+  while (afterItemId !== undefined) {
+    const itemIds: string[] = await removeNextBatch(context, afterItemId).catch(() => []);
+    afterItemId = itemIds[REMOVAL_BATCH_SIZE - 1];
+  }
 }

@@ -1,5 +1,7 @@
 // Decides when jobs run: after each change, on reconnecting and after a retry delay. When idle, it compacts the
 // index.
+import { Mutex } from 'async-mutex';
+import { reconcileApiKey } from '../ai/aiSettings';
 import type { CoreContext } from '../context';
 import { removeStaleFiles } from '../files/cleanup';
 import { createYieldPoint } from '../scheduling';
@@ -8,7 +10,7 @@ import type { Unsubscribe } from '../services';
 import { JOB_DEFINITIONS, type JobDefinition } from './jobDefinitions';
 import { RETRY_DELAY_MS, runNextJob } from './runNextJob';
 
-const IDLE_DELAY_MS = 10_000;
+export const IDLE_DELAY_MS = 10_000;
 
 export interface DrainOptions {
   skipRetryDelays?: boolean;
@@ -24,54 +26,63 @@ export interface JobRunner {
   drainJobs(options?: DrainOptions): Promise<void>;
 }
 
+/** Runs the due jobs of one type. Concurrent callers take turns, each with its own options. */
+type Worker = (options: DrainOptions) => Promise<void>;
+
 /** Call once per start, after a launch share is confirmed and the inbox is ingested. */
 export async function runStartupMaintenance(context: CoreContext): Promise<void> {
   await rebuildOutdatedIndex(context);
   await removeStaleFiles(context);
+  await reconcileApiKey(context);
+}
+
+/** Any number of calls during a run of `runTask` cause one more run after it. */
+function coalesceCalls(runTask: () => Promise<void>): () => void {
+  const mutex = new Mutex();
+  let isQueued = false;
+  return () => {
+    if (isQueued) return;
+    isQueued = true;
+    void mutex.runExclusive(() => {
+      isQueued = false;
+      return runTask();
+    });
+  };
 }
 
 /** Create one per context. */
 export function createJobRunner(context: CoreContext, definitions = JOB_DEFINITIONS): JobRunner {
   const pauses = new Set<Promise<void>>();
-  const workers = new Map<JobDefinition, { jobCount: Promise<number>; shouldRescan: boolean }>();
+  const attemptListeners = new Set<() => void>();
+  const workers = definitions.map(createWorker);
+  let totalAttemptCount = 0;
 
   async function waitWhilePaused(): Promise<void> {
     while (pauses.size > 0) await Promise.all(pauses);
   }
 
-  /** Runs the due jobs of one type, or joins the loop that is doing so. Returns how many ran. */
-  function runWorker(definition: JobDefinition, { skipRetryDelays, signal }: DrainOptions): Promise<number> {
-    const runningWorker = workers.get(definition);
-    if (runningWorker) {
-      runningWorker.shouldRescan = true;
-      return runningWorker.jobCount;
-    }
-    const worker = { jobCount: Promise.resolve(0), shouldRescan: true };
-    const runLoop = async (): Promise<number> => {
-      const yieldIfDue = createYieldPoint();
-      let jobCount = 0;
-      try {
-        while (worker.shouldRescan && !signal?.aborted) {
-          worker.shouldRescan = false;
-          if (!(await runNextJob(context, definition, { skipRetryDelays, waitWhilePaused }))) continue;
-          worker.shouldRescan = true;
-          jobCount++;
-          await yieldIfDue();
-        }
-        return jobCount;
-      } finally {
-        workers.delete(definition);
-      }
+  function createWorker(definition: JobDefinition): Worker {
+    const mutex = new Mutex();
+    const runAttempt = async ({ skipRetryDelays, signal }: DrainOptions): Promise<boolean> => {
+      await waitWhilePaused();
+      if (signal?.aborted) return false;
+      if (!(await runNextJob(context, definition, { skipRetryDelays, waitWhilePaused }))) return false;
+      totalAttemptCount++;
+      attemptListeners.forEach((listener) => listener());
+      return true;
     };
-    workers.set(definition, worker);
-    worker.jobCount = runLoop();
-    return worker.jobCount;
+    return async (options) => {
+      const yieldIfDue = createYieldPoint();
+      while (await mutex.runExclusive(() => runAttempt(options))) await yieldIfDue();
+    };
   }
 
   async function drainJobs(options: DrainOptions = {}): Promise<void> {
-    let jobCounts: number[];
-    do jobCounts = await Promise.all(definitions.map((definition) => runWorker(definition, options)));
-    while (jobCounts.some((jobCount) => jobCount > 0));
+    // A job of one type can be the prerequisite of a type that has already found nothing to run.
+    for (let previousCount = -1; previousCount !== totalAttemptCount && !options.signal?.aborted;) {
+      previousCount = totalAttemptCount;
+      await Promise.all(workers.map((runWorker) => runWorker(options)));
+    }
   }
 
   function pauseJobs(): () => void {
@@ -87,38 +98,32 @@ export function createJobRunner(context: CoreContext, definitions = JOB_DEFINITI
   function startJobs(reportError: (error: unknown) => void): Unsubscribe {
     const controller = new AbortController();
     const { signal } = controller;
+    const workerTriggers = workers.map((runWorker) =>
+      coalesceCalls(() => runWorker({ signal }).catch(reportError)),
+    );
+    const startWorkers = (): void => workerTriggers.forEach((startWorker) => startWorker());
+    const startCompaction = coalesceCalls(async () => {
+      await waitWhilePaused();
+      if (!signal.aborted) await compactIndex(context, signal).catch(reportError);
+    });
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let idleTimer: ReturnType<typeof setTimeout> | undefined;
-    let compaction = Promise.resolve();
 
     function scheduleRetry(): void {
-      if (signal.aborted) return;
       clearTimeout(retryTimer);
       // The margin covers timers that fire slightly early.
       retryTimer = setTimeout(startWorkers, RETRY_DELAY_MS + 50);
     }
 
-    function startWorkers(): void {
-      for (const definition of definitions) {
-        const isRunning = workers.has(definition);
-        const jobCount = runWorker(definition, { signal });
-        if (!isRunning) jobCount.then((count) => count > 0 && scheduleRetry(), reportError);
-      }
-    }
-
     function handleActivity(): void {
       startWorkers();
       clearTimeout(idleTimer);
-      idleTimer = setTimeout(() => {
-        compaction = compaction.then(() => compactIndex(context, signal)).catch(reportError);
-      }, IDLE_DELAY_MS);
+      idleTimer = setTimeout(startCompaction, IDLE_DELAY_MS);
     }
 
     const unsubscribeFromEvents = context.events.subscribe(handleActivity);
-    const unsubscribeFromNetwork = context.services.network.subscribeToOnlineState(() => {
-      startWorkers();
-      scheduleRetry();
-    });
+    const unsubscribeFromNetwork = context.services.network.subscribeToOnlineState(startWorkers);
+    attemptListeners.add(scheduleRetry);
     handleActivity();
     // An attempt that the previous process began may still be inside its retry delay.
     scheduleRetry();
@@ -126,6 +131,7 @@ export function createJobRunner(context: CoreContext, definitions = JOB_DEFINITI
       controller.abort();
       unsubscribeFromEvents();
       unsubscribeFromNetwork();
+      attemptListeners.delete(scheduleRetry);
       clearTimeout(retryTimer);
       clearTimeout(idleTimer);
     };

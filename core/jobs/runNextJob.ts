@@ -1,7 +1,7 @@
 // One attempt of one job. The attempt count is stored first, so a job that kills the process cannot loop.
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
-import { getJobCacheDirectory, joinUri } from '../files/locations';
+import { runWithTemporaryDirectory } from '../files/temporaryDirectory';
 import { readItems } from '../items/readItems';
 import { type Item, LIMITS } from '../models';
 import type { JobDefinition } from './jobDefinitions';
@@ -86,7 +86,6 @@ export async function runNextJob(
   const { database, services } = context;
   const isOffline = async (): Promise<boolean> =>
     definition.requiresNetwork && !(await services.network.isOnline());
-  await options.waitWhilePaused?.();
   const job = await database.runRead((sql) => findNextJob(sql, definition, options));
   if (!job || (await isOffline())) return false;
 
@@ -98,32 +97,26 @@ export async function runNextJob(
   }
   if (!(await writeAttemptCount(context, job, job.attemptCount + 1))) return true;
 
-  const temporaryDirectory = joinUri(
-    getJobCacheDirectory(services.files),
-    context.processId,
-    services.createUuid(),
-  );
+  const checkCancellation = async (): Promise<void> => {
+    await options.waitWhilePaused?.();
+    if (!(await database.runRead((sql) => isJobStored(sql, job))))
+      throw new Error(`Job id=${job.id} was deleted`);
+  };
   try {
-    const result = await handler.runJob(context, {
-      item: job.item,
-      itemRowId: job.itemRowId,
-      async createTemporaryDirectory() {
-        await services.files.createDirectory(temporaryDirectory);
-        return temporaryDirectory;
-      },
-      async checkCancellation() {
-        await options.waitWhilePaused?.();
-        if (!(await database.runRead((sql) => isJobStored(sql, job))))
-          throw new Error(`Job id=${job.id} was deleted`);
-      },
+    await runWithTemporaryDirectory(context, async (createTemporaryDirectory) => {
+      const input = {
+        item: job.item,
+        itemRowId: job.itemRowId,
+        skipRetryDelays: options.skipRetryDelays,
+        createTemporaryDirectory,
+        checkCancellation,
+      };
+      await finishJob(context, job, await handler.runJob(context, input));
     });
-    await finishJob(context, job, result);
   } catch {
     const attemptCount = job.attemptCount + ((await isOffline()) ? 0 : 1);
     if (attemptCount >= LIMITS.jobAttempts) await finishJob(context, job, failure);
     else await writeAttemptCount(context, job, attemptCount);
-  } finally {
-    await services.files.deletePath(temporaryDirectory);
   }
   return true;
 }
