@@ -3,6 +3,7 @@ import { commitChange, type CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
 import type { Bundle } from '../models';
+import { indexItemText, scheduleIndexCompaction } from '../search/searchIndex';
 import { normalizeTitle } from '../text/limits';
 import { findBundleRowIds, refreshBundles } from './refreshBundles';
 
@@ -23,6 +24,13 @@ export function insertBundle(sql: SqlSession, bundle: NewBundle): Promise<number
   );
 }
 
+/** A title that the user gave a bundle is indexed with each member. */
+async function reindexMembers(sql: SqlSession, itemRowIds: readonly number[]): Promise<void> {
+  if (itemRowIds.length === 0) return;
+  await indexItemText(sql, itemRowIds);
+  await scheduleIndexCompaction(sql);
+}
+
 /** A blank title restores the derived one. */
 export function renameBundle(context: CoreContext, bundleId: string, title: string): Promise<void> {
   return commitChange(context, async (sql) => {
@@ -32,6 +40,11 @@ export function renameBundle(context: CoreContext, bundleId: string, title: stri
       bundleId,
     );
     await refreshBundles(sql, bundleRowIds);
+    const memberRowIds = await sql.queryColumn<number>(
+      'SELECT item.id FROM json_each(?) CROSS JOIN item ON bundle_id = value',
+      bundleRowIds,
+    );
+    await reindexMembers(sql, memberRowIds);
   });
 }
 
@@ -40,10 +53,16 @@ export function removeFromBundle(context: CoreContext, itemIds: readonly string[
   return commitChange(context, async (sql) => {
     const itemRowIds = await findRowIds(sql, 'item', itemIds);
     const bundleRowIds = await findBundleRowIds(sql, itemRowIds);
+    const namedBundleMemberRowIds = await sql.queryColumn<number>(
+      `SELECT item.id FROM json_each(?) CROSS JOIN item ON item.id = value
+       CROSS JOIN bundle ON bundle.id = bundle_id WHERE bundle.is_title_edited`,
+      itemRowIds,
+    );
     await sql.runStatement(
       'UPDATE item SET bundle_id = NULL, entry_sort_title = sort_title WHERE id IN (SELECT value FROM json_each(?))',
       itemRowIds,
     );
     await refreshBundles(sql, bundleRowIds);
+    await reindexMembers(sql, namedBundleMemberRowIds);
   });
 }

@@ -3,23 +3,26 @@ import { commitChange, type CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { UserFacingError } from '../errors';
 import { removeAbandonedFiles } from '../files/journal';
-import { getItemDirectory, getPartialFileUri, getStoredFileUri } from '../files/locations';
+import { getItemDirectory, getStoredFileUri, joinUri } from '../files/locations';
+import { runWithTemporaryDirectory } from '../files/temporaryDirectory';
 import { enqueueJobs, getRequiredJobTypes } from '../jobs/jobQueue';
 import { hasStoredFile, type Item, LIMITS } from '../models';
 import { indexItemTags, indexItemText } from '../search/searchIndex';
-import type { FileService } from '../services';
-import { countCodePoints } from '../text/limits';
+import { countCodePoints, normalizeTitle } from '../text/limits';
 import { deleteItemRows } from './deleteItems';
 import { findItem } from './readItems';
 import { writeItemTitle } from './updateItem';
 
-/** Joins the texts, leaving out one that is already there as whole lines. */
+const containsLines = (text: string, lines: string): boolean => `\n${text}\n`.includes(`\n${lines}\n`);
+
+/** Joins the texts, leaving out one that another contains as whole lines. */
 function joinNotes(notes: readonly string[]): string {
   return notes
     .map((note) => note.trim())
-    .reduce((joined, note) =>
-      note === '' || `\n${joined}\n`.includes(`\n${note}\n`) ? joined : `${joined}\n\n${note}`.trim(),
-    );
+    .reduce((joined, note) => {
+      if (containsLines(joined, note)) return joined;
+      return containsLines(note, joined) ? note : `${joined}\n\n${note}`.trim();
+    });
 }
 
 function assertWithinLimits(tagCount: number, note: string): void {
@@ -36,8 +39,9 @@ function assertWithinLimits(tagCount: number, note: string): void {
 }
 
 /** Returns true when the original's file was missing and the duplicate's has replaced it. */
-async function replaceMissingFile(files: FileService, original: Item, duplicate: Item): Promise<boolean> {
+async function replaceMissingFile(context: CoreContext, original: Item, duplicate: Item): Promise<boolean> {
   if (!hasStoredFile(original.kind)) return false;
+  const { files } = context.services;
   const targetUri = getStoredFileUri(files, original.uri);
   const sourceUri = getStoredFileUri(files, duplicate.uri);
   if (
@@ -46,9 +50,12 @@ async function replaceMissingFile(files: FileService, original: Item, duplicate:
   ) {
     return false;
   }
-  await files.createDirectory(getItemDirectory(files, original.id));
-  await files.copyFile(sourceUri, getPartialFileUri(files, original.id));
-  await files.moveFile(getPartialFileUri(files, original.id), targetUri);
+  await runWithTemporaryDirectory(context, async (createDirectory) => {
+    const copyUri = joinUri(await createDirectory(), 'copy');
+    await files.copyFile(sourceUri, copyUri);
+    await files.createDirectory(getItemDirectory(files, original.id));
+    await files.moveFile(copyUri, targetUri);
+  });
   return true;
 }
 
@@ -87,7 +94,7 @@ export async function mergeDuplicate(context: CoreContext, itemId: string): Prom
       note,
     );
 
-    if (await replaceMissingFile(context.services.files, original.item, duplicate.item)) {
+    if (await replaceMissingFile(context, original.item, duplicate.item)) {
       const jobTypes = getRequiredJobTypes({ kind: original.item.kind, extractionState: 'pending' });
       await enqueueJobs(
         sql,
@@ -96,7 +103,7 @@ export async function mergeDuplicate(context: CoreContext, itemId: string): Prom
     }
     if (original.item.extractionState !== 'done' && duplicate.item.extractionState === 'done') {
       await copyExtractedText(sql, duplicate.rowId, original.rowId);
-      if (original.item.kind === 'link')
+      if (original.item.kind === 'link' && duplicate.item.title !== normalizeTitle(duplicate.item.uri))
         await writeItemTitle(sql, original.rowId, duplicate.item.title, 'page');
     }
     if (editedTitle !== undefined) await writeItemTitle(sql, original.rowId, editedTitle, 'user');
@@ -105,6 +112,11 @@ export async function mergeDuplicate(context: CoreContext, itemId: string): Prom
       'UPDATE OR IGNORE item_tag SET item_id = ? WHERE item_id = ?',
       original.rowId,
       duplicate.rowId,
+    );
+    await sql.runStatement(
+      'UPDATE tag_suggestion SET is_pending = 0 WHERE item_id = ? AND name IN (SELECT value FROM json_each(?))',
+      original.rowId,
+      duplicate.item.tags.map(({ name }) => name),
     );
     await deleteItemRows(sql, [duplicate.rowId]);
     await indexItemText(sql, [original.rowId]);

@@ -1,10 +1,13 @@
 // Hands items to other apps. A file goes out as a cached copy that carries its title as its name.
 import type { CoreContext } from '../context';
-import { UserFacingError } from '../errors';
+import { isDiskFullError, UserFacingError } from '../errors';
 import { createFileNameAllocator } from '../files/fileNames';
-import { getOutgoingDirectory, joinUri } from '../files/locations';
-import type { ExternalAppService, OutgoingFile } from '../services';
+import { getOutgoingDirectory, getStoredFileUri, joinUri } from '../files/locations';
+import type { Item } from '../models';
+import type { ExternalAppService, FileService, OutgoingFile } from '../services';
 import { getItemDetail } from './readItems';
+
+const COPY_REUSE_INTERVAL_MS = 60 * 60 * 1000;
 
 interface OutgoingContent {
   files: OutgoingFile[];
@@ -13,8 +16,26 @@ interface OutgoingContent {
   missingTitles: string[];
 }
 
+/** Calls within one interval share a copy, so that opening a large file again takes no time or space. */
+async function createOutgoingCopy(files: FileService, item: Item, fileName: string): Promise<string> {
+  const copyTime = Math.floor(Date.now() / COPY_REUSE_INTERVAL_MS) * COPY_REUSE_INTERVAL_MS;
+  const directory = joinUri(getOutgoingDirectory(files), item.id, String(copyTime));
+  const uri = joinUri(directory, fileName);
+  const sourceUri = getStoredFileUri(files, item.uri);
+  if ((await files.getFileSize(uri)) === (await files.getFileSize(sourceUri))) return uri;
+  try {
+    await files.createDirectory(directory);
+    await files.copyFile(sourceUri, uri);
+    return uri;
+  } catch (error) {
+    await files.deletePath(uri);
+    throw isDiskFullError(error)
+      ? new UserFacingError('Your phone is out of storage. Free up some space and try again.')
+      : error;
+  }
+}
+
 async function prepareContent(context: CoreContext, itemIds: readonly string[]): Promise<OutgoingContent> {
-  const { files } = context.services;
   const content: OutgoingContent = { files: [], texts: [], missingTitles: [] };
   const allocateFileName = createFileNameAllocator();
   for (const itemId of itemIds) {
@@ -24,10 +45,7 @@ async function prepareContent(context: CoreContext, itemIds: readonly string[]):
     else if (item.fileUri === null)
       content.texts.push(item.kind === 'link' ? item.uri : (item.extractedText ?? ''));
     else {
-      const directory = joinUri(getOutgoingDirectory(files), item.id, String(Date.now()));
-      const uri = joinUri(directory, allocateFileName(item));
-      await files.createDirectory(directory);
-      await files.copyFile(item.fileUri, uri);
+      const uri = await createOutgoingCopy(context.services.files, item, allocateFileName(item));
       content.files.push({ uri, mimeType: item.mimeType });
     }
   }

@@ -4,7 +4,7 @@ import type { SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
 import { UserFacingError } from '../errors';
 import { LIMITS, type Tag, type TagColor } from '../models';
-import { indexItemTags } from '../search/searchIndex';
+import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
 import { isTagNameTooLong, normalizeTagName, TAG_SEPARATOR_PATTERN } from '../text/tagNames';
 import { formatTagTerms, TAG_COLUMNS_SQL } from './tagRows';
 
@@ -64,6 +64,7 @@ async function deleteTagRows(sql: SqlSession, tagRowIds: readonly number[]): Pro
   );
   await sql.runStatement('DELETE FROM tag WHERE id IN (SELECT value FROM json_each(?))', tagRowIds);
   await indexItemTags(sql, itemRowIds);
+  await scheduleIndexCompaction(sql);
 }
 
 /** Every item of a source tag gets the target tag instead, so no item's tag count grows. */
@@ -96,9 +97,14 @@ export function deleteTags(context: CoreContext, tagIds: readonly string[]): Pro
 
 /** Returns the ids of the deleted tags. */
 export function deleteUnusedTags(context: CoreContext): Promise<string[]> {
-  return commitChange(context, (sql) =>
-    sql.queryColumn(
-      'DELETE FROM tag WHERE NOT EXISTS (SELECT 1 FROM item_tag WHERE tag_id = tag.id) RETURNING uuid',
-    ),
-  );
+  return commitChange(context, async (sql) => {
+    const tags = await sql.queryRows<{ id: number; uuid: string }>(
+      'SELECT id, uuid FROM tag WHERE NOT EXISTS (SELECT 1 FROM item_tag WHERE tag_id = tag.id)',
+    );
+    await deleteTagRows(
+      sql,
+      tags.map(({ id }) => id),
+    );
+    return tags.map(({ uuid }) => uuid);
+  });
 }

@@ -40,6 +40,23 @@ export function insertItemTags(
   );
 }
 
+/** The names that at least one of the items lacks. */
+function excludeSharedNames(
+  sql: SqlSession,
+  itemRowIds: readonly number[],
+  names: readonly string[],
+): Promise<string[]> {
+  return sql.queryColumn(
+    `SELECT typed.value FROM json_each(?) AS typed WHERE EXISTS (
+       SELECT 1 FROM json_each(?) AS selected WHERE NOT EXISTS (
+         SELECT 1 FROM tag CROSS JOIN item_tag ON tag_id = tag.id WHERE name = typed.value AND item_id = selected.value
+       )
+     )`,
+    names,
+    itemRowIds,
+  );
+}
+
 /** `typedNames` are as the user typed them. A pending suggestion of the same name becomes accepted. */
 export async function writeItemTags(
   context: CoreContext,
@@ -50,10 +67,16 @@ export async function writeItemTags(
 ): Promise<AddTagsResult> {
   const names = parseTagNames(typedNames.join());
   const undoSteps: UndoStep[] = [];
-  const omittedNames: string[] = [];
+  let omittedNames: string[] = [];
   const changedRowIds = new Set<number>();
   const fullRowIds = new Set<number>();
-  for (const name of names.filter((candidate) => !isTagNameTooLong(candidate))) {
+  const validNames = names.filter((name) => !isTagNameTooLong(name));
+  for (const [index, name] of validNames.entries()) {
+    // Once every item is full, the rest of a long pasted list takes one statement.
+    if (fullRowIds.size === itemRowIds.length) {
+      omittedNames = omittedNames.concat(await excludeSharedNames(sql, itemRowIds, validNames.slice(index)));
+      break;
+    }
     const { tagRowId, isCreated } = await findOrCreateTag(context, sql, name);
     const taggedRowIds = await insertItemTags(sql, tagRowId, itemRowIds, origin);
     if (taggedRowIds.length < itemRowIds.length) {
