@@ -1,0 +1,69 @@
+// Passes a picked file to the bookmark importer. Pocket's export is a zip, whose CSV files are passed in turn.
+import type { CoreContext } from '../context';
+import { LIMITS, type SharedFile } from '../models';
+import { createEntrySource, SourceReadError } from './chunkSources';
+import type { InputFile } from './inspectFile';
+import { createRefusal } from './openArchive';
+import { RECORD_PROGRESS_FACTOR } from './restoreArchives';
+import { runWithTemporaryFile } from './temporaryFile';
+import type { Transfer } from './transfer';
+
+// No other CSV is taken from a zip: the one in a browser's data export holds passwords.
+const POCKET_ENTRY_PATTERN = /(^|\/)part_\d{6}\.csv$/;
+
+export interface BookmarkSummary {
+  importedCount: number;
+  skippedCount: number;
+  /** Bookmarks whose title, note or tags were cut to the limits. */
+  shortenedCount: number;
+}
+
+/** Throws at once for a zip that is not Pocket's. The returned function imports and adds to `summary`. */
+export function createBookmarkImport(
+  context: CoreContext,
+  file: InputFile,
+  transfer: Transfer,
+): (summary: BookmarkSummary) => Promise<void> {
+  async function importBookmarkFile(source: SharedFile, sizeBytes: number, summary: BookmarkSummary) {
+    const { importBookmarks } = await import('../bookmarks/importBookmarks');
+    await transfer.checkCancellation();
+    let reportedFraction = 0;
+    const counts = await importBookmarks(context, source, {
+      signal: transfer.signal,
+      onProgress(doneCount, totalCount) {
+        const fraction = doneCount / Math.max(1, totalCount);
+        transfer.addCompletedBytes(RECORD_PROGRESS_FACTOR * sizeBytes * (fraction - reportedFraction));
+        reportedFraction = fraction;
+      },
+    });
+    summary.importedCount += counts.importedCount;
+    summary.skippedCount += counts.skippedCount;
+    summary.shortenedCount += counts.shortenedCount;
+  }
+
+  const { zip } = file;
+  if (zip instanceof Error) throw zip;
+  if (zip === null) {
+    transfer.addTotalBytes(RECORD_PROGRESS_FACTOR * file.sizeBytes);
+    return (summary) => importBookmarkFile(file, file.sizeBytes, summary);
+  }
+
+  const entries = [...zip.entries.values()].filter(({ name }) => POCKET_ENTRY_PATTERN.test(name));
+  const totalBytes = entries.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
+  if (entries.length === 0 || totalBytes > LIMITS.bookmarkFileBytes)
+    throw createRefusal(file.name, 'foreign');
+  transfer.addTotalBytes(RECORD_PROGRESS_FACTOR * totalBytes);
+  return async (summary) => {
+    for (const entry of entries) {
+      await runWithTemporaryFile(context, createEntrySource(zip, entry), (uri) =>
+        importBookmarkFile(
+          { uri, name: entry.name, mimeType: 'text/csv', isTemporary: true },
+          entry.sizeBytes,
+          summary,
+        ),
+      ).catch((error: unknown) => {
+        throw error instanceof SourceReadError ? createRefusal(file.name, 'damaged') : error;
+      });
+    }
+  };
+}

@@ -1,0 +1,99 @@
+// "Restore or import": restores the parts of an export with the large files beside them, and passes any other
+// file to the bookmark importer.
+import type { CoreContext } from '../context';
+import { isDiskFullError, UserFacingError } from '../errors';
+import type { SharedFile } from '../models';
+import type { RangeReader } from '../services';
+import { type BookmarkSummary, createBookmarkImport } from './bookmarkImports';
+import { inspectFile } from './inspectFile';
+import {
+  findOmittedPartNumbers,
+  restoreArchives,
+  type RestoreSources,
+  validateArchives,
+} from './restoreArchives';
+import type { RestoreSummary } from './restoreBatch';
+import { runTransfer, type Transfer, type TransferOptions } from './transfer';
+
+export interface ImportResult extends RestoreSummary, BookmarkSummary {
+  /** The other parts of a restored export, which were not among the files. */
+  omittedPartNumbers: number[];
+  /** When several files were given: the bookmark files that were refused. */
+  refusedFiles: { name: string; message: string }[];
+  /** True after an abort. What was saved until then is whole and stays. */
+  isCancelled: boolean;
+}
+
+async function importSources(
+  context: CoreContext,
+  sources: RestoreSources,
+  transfer: Transfer,
+): Promise<ImportResult> {
+  const result: ImportResult = {
+    importedCount: 0,
+    skippedCount: 0,
+    repairedCount: 0,
+    shortenedCount: 0,
+    missingTitles: [],
+    omittedPartNumbers: findOmittedPartNumbers(sources.archives),
+    refusedFiles: [],
+    isCancelled: false,
+  };
+  const hasSeveralFiles = sources.archives.length + sources.otherFiles.length > 1;
+  try {
+    const externalFileSizes = await validateArchives(context, sources, transfer);
+    const bookmarkImports = sources.otherFiles
+      .filter(({ sizeBytes }) => !externalFileSizes.has(sizeBytes))
+      .map((file) => ({ name: file.name, runImport: createBookmarkImport(context, file, transfer) }));
+    await restoreArchives(context, sources, transfer, result);
+    for (const { name, runImport } of bookmarkImports) {
+      await runImport(result).catch((error: unknown) => {
+        if (!hasSeveralFiles || !(error instanceof UserFacingError)) throw error;
+        result.refusedFiles.push({ name, message: error.message });
+      });
+    }
+  } catch (error) {
+    if (!transfer.signal.aborted) throw error;
+  }
+  return { ...result, isCancelled: transfer.signal.aborted };
+}
+
+/** A damaged, foreign or newer zip rejects with a UserFacingError before anything changes. */
+export async function importFiles(
+  context: CoreContext,
+  pickedFiles: readonly SharedFile[],
+  options: TransferOptions = {},
+): Promise<ImportResult> {
+  const { files } = context.services;
+  const readers: RangeReader[] = [];
+  try {
+    return await runTransfer(context, options, async (transfer) => {
+      const sources: RestoreSources = { archives: [], otherFiles: [] };
+      for (const file of pickedFiles) {
+        const reader = await files.openReader(file.uri);
+        readers.push(reader);
+        const source = await inspectFile(file, reader);
+        if ('manifest' in source) sources.archives.push(source);
+        else sources.otherFiles.push(source);
+      }
+      return importSources(context, sources, transfer);
+    });
+  } catch (error) {
+    if (error instanceof UserFacingError || !isDiskFullError(error)) throw error;
+    throw new UserFacingError(
+      'Your phone ran out of storage. What was added so far is safe. Free up some space, then pick the same files to continue.',
+    );
+  } finally {
+    await Promise.allSettled(readers.map((reader) => reader.close()));
+    const temporaryFiles = pickedFiles.filter(({ isTemporary }) => isTemporary);
+    await Promise.allSettled(temporaryFiles.map(({ uri }) => files.deletePath(uri)));
+  }
+}
+
+export function importFile(
+  context: CoreContext,
+  file: SharedFile,
+  options?: TransferOptions,
+): Promise<ImportResult> {
+  return importFiles(context, [file], options);
+}

@@ -1,0 +1,128 @@
+// Merges the parts of exports into the library by item id. A first pass validates every record and changes
+// nothing; a second pass restores them in short transactions.
+import type { CoreContext } from '../context';
+import type { ItemRecord } from './archiveFormat';
+import { assertFreeSpace } from './freeSpace';
+import type { InputFile } from './inspectFile';
+import { type Archive, readRecordBatches } from './openArchive';
+import {
+  findRestoreTasks,
+  type RestoreState,
+  type RestoreSummary,
+  type RestoreTask,
+  runRestoreTasks,
+} from './restoreBatch';
+import { findFileCandidates } from './restoreFiles';
+import { restoreTag } from './restoreTags';
+import { BATCH_ITEM_COUNT, type Transfer } from './transfer';
+
+/** A record's rows and index take about this many times the bytes of its line. */
+const RECORD_STORAGE_FACTOR = 3;
+/** Indexing one byte of a record takes about as long as copying this many bytes of a file. */
+export const RECORD_PROGRESS_FACTOR = 30;
+
+export interface RestoreSources {
+  archives: Archive[];
+  otherFiles: InputFile[];
+}
+
+interface TaskBatch {
+  records: ItemRecord[];
+  tasks: RestoreTask[];
+  newItemCount: number;
+  newRecordBytes: number;
+}
+
+function readTaskBatches(
+  context: CoreContext,
+  archive: Archive,
+  { otherFiles }: RestoreSources,
+  transfer: Transfer,
+  consumeBatch: (batch: TaskBatch) => Promise<void>,
+): Promise<void> {
+  return readRecordBatches(archive, transfer, async (records, byteCount) => {
+    const tasks = await findRestoreTasks(context, records, ({ file }) =>
+      findFileCandidates(context, archive, otherFiles, file),
+    );
+    const newItemCount = tasks.filter(({ isStored }) => !isStored).length;
+    const newRecordBytes = (byteCount * newItemCount) / records.length;
+    await consumeBatch({ records, tasks, newItemCount, newRecordBytes });
+  });
+}
+
+/** Rejects unless every record is valid and the restore fits. Returns the sizes of the external files. */
+export async function validateArchives(
+  context: CoreContext,
+  sources: RestoreSources,
+  transfer: Transfer,
+): Promise<Set<number>> {
+  const externalFileSizes = new Set<number>();
+  let fileBytes = 0;
+  let recordBytes = 0;
+  for (const archive of sources.archives) {
+    await readTaskBatches(context, archive, sources, transfer, async ({ records, tasks, newRecordBytes }) => {
+      for (const { file } of records)
+        if (file?.location === 'external') externalFileSizes.add(file.sizeBytes);
+      for (const { candidates } of tasks) fileBytes += candidates[0]?.sizeBytes ?? 0;
+      recordBytes += newRecordBytes;
+    });
+  }
+  await assertFreeSpace(context.services.files, fileBytes + RECORD_STORAGE_FACTOR * recordBytes, 'restore');
+  transfer.addTotalBytes(fileBytes + RECORD_PROGRESS_FACTOR * recordBytes);
+  return externalFileSizes;
+}
+
+/** A tag that had items is restored with them, so one that was deleted or merged since does not return empty. */
+async function restoreUnusedTags(
+  { database }: CoreContext,
+  { manifest }: Archive,
+  transfer: Transfer,
+): Promise<void> {
+  const unusedTags = manifest.tags.filter(({ isUnused }) => isUnused);
+  while (unusedTags.length > 0) {
+    await database.runWrite(async (sql) => {
+      for (const tag of unusedTags.splice(0, BATCH_ITEM_COUNT)) await restoreTag(sql, tag);
+      await transfer.checkCancellation();
+    });
+  }
+}
+
+/** Call `validateArchives` first. `summary` is updated after each commit, so it is valid after a rejection. */
+export async function restoreArchives(
+  context: CoreContext,
+  sources: RestoreSources,
+  transfer: Transfer,
+  summary: RestoreSummary,
+): Promise<void> {
+  const archives = [...sources.archives].sort(
+    // The first record of an id wins, so the latest export comes first.
+    ({ manifest: first }, { manifest: second }) =>
+      second.exportedAt - first.exportedAt || first.partNumber - second.partNumber,
+  );
+  for (const archive of archives) {
+    const tagsByName = new Map(archive.manifest.tags.map((tag) => [tag.name, tag]));
+    const state: RestoreState = { transfer, summary, tagsByName, previousRowId: 0 };
+    try {
+      await readTaskBatches(context, archive, sources, transfer, async (batch) => {
+        await runRestoreTasks(context, batch.tasks, state);
+        summary.skippedCount += batch.records.length - batch.newItemCount;
+        transfer.addCompletedBytes(RECORD_PROGRESS_FACTOR * batch.newRecordBytes);
+      });
+      await restoreUnusedTags(context, archive, transfer);
+    } finally {
+      // One event per part: each event makes the screens query again and starts the jobs.
+      context.events.emitEvent({ type: 'changed' });
+    }
+  }
+}
+
+/** The numbers of the parts that belong to the exports of `archives` and are not among them. */
+export function findOmittedPartNumbers(archives: readonly Archive[]): number[] {
+  const manifests = archives.map(({ manifest }) => manifest);
+  const omittedNumbers = manifests.flatMap(({ exportedAt, partCount }) =>
+    Array.from({ length: partCount }, (_, index) => index + 1).filter(
+      (number) => !manifests.some((other) => other.exportedAt === exportedAt && other.partNumber === number),
+    ),
+  );
+  return [...new Set(omittedNumbers)];
+}
