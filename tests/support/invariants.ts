@@ -31,6 +31,7 @@ const VIOLATION_QUERIES = {
 const DERIVED_STATE_QUERIES = [
   `SELECT 'text_fts ' || doc || ' ' || term FROM temp.text_fts_instance`,
   `SELECT 'tag_fts ' || doc || ' ' || term FROM temp.tag_fts_instance`,
+  `SELECT 'item_header ' || item_id || terms FROM item_header`,
   `SELECT 'term ' || term FROM term`,
   `SELECT 'bundle ' || id || ' ' || title FROM bundle`,
   `SELECT 'entry_sort_title ' || id || ' ' || entry_sort_title FROM item`,
