@@ -56,6 +56,8 @@ export const manifestSchema = archiveHeaderSchema.extend({
   exportedAt: timeSchema,
   partNumber: z.int().positive(),
   partCount: z.int().positive().max(10_000),
+  /** The files that are too large for any part, and lie beside the parts. */
+  externalFiles: z.array(z.object({ name: z.string(), sizeBytes: z.int().nonnegative() })),
   tags: z.array(tagRecordSchema),
 });
 

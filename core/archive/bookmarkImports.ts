@@ -1,11 +1,10 @@
 // Passes a picked file to the bookmark importer. Pocket's export is a zip, whose CSV files are passed in turn.
 import type { CoreContext } from '../context';
 import { LIMITS, type SharedFile } from '../models';
-import { createEntrySource, SourceReadError } from './chunkSources';
+import { createEntrySource, SourceReadError, writeTemporaryFile } from './chunkSources';
 import type { InputFile } from './inspectFile';
 import { createRefusal } from './openArchive';
 import { RECORD_PROGRESS_FACTOR } from './restoreArchives';
-import { runWithTemporaryFile } from './temporaryFile';
 import type { Transfer } from './transfer';
 
 // No other CSV is taken from a zip: the one in a browser's data export holds passwords.
@@ -55,15 +54,14 @@ export function createBookmarkImport(
   transfer.addTotalBytes(RECORD_PROGRESS_FACTOR * totalBytes);
   return async (summary) => {
     for (const entry of entries) {
-      await runWithTemporaryFile(context, createEntrySource(zip, entry), (uri) =>
-        importBookmarkFile(
-          { uri, name: entry.name, mimeType: 'text/csv', isTemporary: true },
-          entry.sizeBytes,
-          summary,
-        ),
-      ).catch((error: unknown) => {
-        throw error instanceof SourceReadError ? createRefusal(file.name, 'damaged') : error;
-      });
+      const source = createEntrySource(zip, entry);
+      const uri = await writeTemporaryFile(context.services.files, source, transfer).catch(
+        (error: unknown) => {
+          throw error instanceof SourceReadError ? createRefusal(file.name, 'damaged') : error;
+        },
+      );
+      const csvFile = { uri, name: entry.name, mimeType: 'text/csv', isTemporary: true };
+      await importBookmarkFile(csvFile, entry.sizeBytes, summary);
     }
   };
 }

@@ -1,5 +1,6 @@
 // Moves content of any size through memory one chunk at a time.
 import CRC32 from 'crc-32';
+import { joinUri } from '../files/locations';
 import { runWithReader } from '../files/readRange';
 import type { FileService } from '../services';
 import type { ZipArchive, ZipEntry } from '../zip/zipReader';
@@ -82,4 +83,15 @@ export async function writeSourceToFile(files: FileService, source: ChunkSource,
   } finally {
     await writer.close();
   }
+}
+
+/** Returns the URI of a file that the next call replaces. */
+export async function writeTemporaryFile(
+  files: FileService,
+  source: ChunkSource,
+  transfer: Transfer,
+): Promise<string> {
+  const uri = joinUri(await transfer.createTemporaryDirectory(), 'content');
+  await writeSourceToFile(files, source, uri);
+  return uri;
 }

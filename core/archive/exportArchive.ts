@@ -38,6 +38,9 @@ async function writeParts(
   await assertFreeSpace(context.services.files, sizeBytes, 'export');
   transfer.addTotalBytes(sizeBytes);
   const exportedAt = Date.now();
+  const externalFiles = parts
+    .flatMap(({ files }) => files.filter(({ isExternal }) => isExternal))
+    .map((file) => ({ name: file.name, sizeBytes: file.sizeBytes }));
   const result: ExportResult = { files: output.writtenFiles, itemCount: 0, missingTitles: [] };
   for (const [index, part] of parts.entries()) {
     const manifest: Manifest = {
@@ -46,6 +49,7 @@ async function writeParts(
       exportedAt,
       partNumber: index + 1,
       partCount: parts.length,
+      externalFiles,
       tags: await context.database.runRead(readTagRecords),
     };
     const request = { part, manifest, archiveName: getArchiveName(manifest) };

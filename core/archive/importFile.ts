@@ -40,10 +40,11 @@ async function importSources(
     isCancelled: false,
   };
   const hasSeveralFiles = sources.archives.length + sources.otherFiles.length > 1;
+  const externalFiles = sources.archives.flatMap(({ manifest }) => manifest.externalFiles);
   try {
-    const externalFileSizes = await validateArchives(context, sources, transfer);
+    await validateArchives(context, sources, transfer);
     const bookmarkImports = sources.otherFiles
-      .filter(({ sizeBytes }) => !externalFileSizes.has(sizeBytes))
+      .filter(({ sizeBytes }) => !externalFiles.some((file) => file.sizeBytes === sizeBytes))
       .map((file) => ({ name: file.name, runImport: createBookmarkImport(context, file, transfer) }));
     await restoreArchives(context, sources, transfer, result);
     for (const { name, runImport } of bookmarkImports) {

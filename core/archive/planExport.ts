@@ -20,6 +20,7 @@ export const PART_LIMITS: PartLimits = { maxBytes: 1_950_000_000, maxFileCount: 
 export interface PlannedFile extends Pick<Item, 'id' | 'title' | 'createdAt'> {
   name: string;
   sourceUri: string;
+  sizeBytes: number;
   /** True when the file does not fit a part. */
   isExternal: boolean;
 }
@@ -89,7 +90,15 @@ export async function planExport(
     plan.sizeBytes += itemBytes;
     if (fileBytes === null) return;
     const { id, title, createdAt } = row;
-    part.files.push({ id, title, createdAt, name: allocateFileName(row), sourceUri, isExternal });
+    part.files.push({
+      id,
+      title,
+      createdAt,
+      name: allocateFileName(row),
+      sourceUri,
+      sizeBytes: fileBytes,
+      isExternal,
+    });
   }
 
   await scanItemRows(database, SELECT_PLAN_ROWS_SQL, addItem);

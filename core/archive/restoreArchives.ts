@@ -1,7 +1,6 @@
 // Merges the parts of exports into the library by item id. A first pass validates every record and changes
 // nothing; a second pass restores them in short transactions.
 import type { CoreContext } from '../context';
-import type { ItemRecord } from './archiveFormat';
 import { assertFreeSpace } from './freeSpace';
 import type { InputFile } from './inspectFile';
 import { type Archive, readRecordBatches } from './openArchive';
@@ -27,9 +26,8 @@ export interface RestoreSources {
 }
 
 interface TaskBatch {
-  records: ItemRecord[];
   tasks: RestoreTask[];
-  newItemCount: number;
+  skippedCount: number;
   newRecordBytes: number;
 }
 
@@ -46,30 +44,26 @@ function readTaskBatches(
     );
     const newItemCount = tasks.filter(({ isStored }) => !isStored).length;
     const newRecordBytes = (byteCount * newItemCount) / records.length;
-    await consumeBatch({ records, tasks, newItemCount, newRecordBytes });
+    await consumeBatch({ tasks, skippedCount: records.length - newItemCount, newRecordBytes });
   });
 }
 
-/** Rejects unless every record is valid and the restore fits. Returns the sizes of the external files. */
+/** Rejects unless every record is valid and the restore fits. */
 export async function validateArchives(
   context: CoreContext,
   sources: RestoreSources,
   transfer: Transfer,
-): Promise<Set<number>> {
-  const externalFileSizes = new Set<number>();
+): Promise<void> {
   let fileBytes = 0;
   let recordBytes = 0;
   for (const archive of sources.archives) {
-    await readTaskBatches(context, archive, sources, transfer, async ({ records, tasks, newRecordBytes }) => {
-      for (const { file } of records)
-        if (file?.location === 'external') externalFileSizes.add(file.sizeBytes);
+    await readTaskBatches(context, archive, sources, transfer, async ({ tasks, newRecordBytes }) => {
       for (const { candidates } of tasks) fileBytes += candidates[0]?.sizeBytes ?? 0;
       recordBytes += newRecordBytes;
     });
   }
   await assertFreeSpace(context.services.files, fileBytes + RECORD_STORAGE_FACTOR * recordBytes, 'restore');
   transfer.addTotalBytes(fileBytes + RECORD_PROGRESS_FACTOR * recordBytes);
-  return externalFileSizes;
 }
 
 /** A tag that had items is restored with them, so one that was deleted or merged since does not return empty. */
@@ -105,7 +99,7 @@ export async function restoreArchives(
     try {
       await readTaskBatches(context, archive, sources, transfer, async (batch) => {
         await runRestoreTasks(context, batch.tasks, state);
-        summary.skippedCount += batch.records.length - batch.newItemCount;
+        summary.skippedCount += batch.skippedCount;
         transfer.addCompletedBytes(RECORD_PROGRESS_FACTOR * batch.newRecordBytes);
       });
       await restoreUnusedTags(context, archive, transfer);

@@ -10,10 +10,10 @@ import {
   SourceReadError,
   trackSource,
   verifySource,
+  writeTemporaryFile,
 } from './chunkSources';
 import type { InputFile } from './inspectFile';
 import type { Archive } from './openArchive';
-import { runWithTemporaryFile } from './temporaryFile';
 import type { Transfer } from './transfer';
 
 export interface FileCandidate {
@@ -51,10 +51,9 @@ export async function storeItemFile(
   const { files } = context.services;
   for (const { source } of candidates) {
     try {
-      await runWithTemporaryFile(context, trackSource(source, transfer), async (temporaryUri) => {
-        await files.createDirectory(getItemDirectory(files, item.id));
-        await files.moveFile(temporaryUri, getStoredFileUri(files, item.uri));
-      });
+      const temporaryUri = await writeTemporaryFile(files, trackSource(source, transfer), transfer);
+      await files.createDirectory(getItemDirectory(files, item.id));
+      await files.moveFile(temporaryUri, getStoredFileUri(files, item.uri));
       return true;
     } catch (error) {
       if (!(error instanceof SourceReadError)) throw error;

@@ -1,5 +1,6 @@
 // Progress, cancellation and yielding for an export or a restore.
 import type { CoreContext } from '../context';
+import { runWithTemporaryDirectory } from '../files/temporaryDirectory';
 import { createYieldPoint } from '../scheduling';
 
 /** A batch of records ends at either bound, which limits both memory and the time that the mutex is held. */
@@ -21,6 +22,8 @@ export interface Transfer {
   signal: AbortSignal;
   /** Await it between steps. It yields to the event loop when due, and rejects once `signal` is aborted. */
   checkCancellation(): Promise<void>;
+  /** Creates and returns a directory that is removed after the transfer. */
+  createTemporaryDirectory(): Promise<string>;
   addTotalBytes(byteCount: number): void;
   addCompletedBytes(byteCount: number): void;
 }
@@ -41,19 +44,22 @@ export async function runTransfer<Result>(
   let completedBytes = 0;
   let reportedPercent = 0;
   try {
-    return await callback({
-      signal: controller.signal,
-      async checkCancellation() {
-        await yieldIfDue();
-        if (controller.signal.aborted) throw new TransferCancelledError('Transfer signal was aborted');
-      },
-      addTotalBytes: (byteCount) => void (totalBytes += byteCount),
-      addCompletedBytes(byteCount) {
-        completedBytes += byteCount;
-        const percent = Math.min(100, Math.floor((100 * completedBytes) / totalBytes));
-        if (percent > reportedPercent) onProgress?.((reportedPercent = percent) / 100);
-      },
-    });
+    return await runWithTemporaryDirectory(context, (createTemporaryDirectory) =>
+      callback({
+        signal: controller.signal,
+        createTemporaryDirectory,
+        async checkCancellation() {
+          await yieldIfDue();
+          if (controller.signal.aborted) throw new TransferCancelledError('Transfer signal was aborted');
+        },
+        addTotalBytes: (byteCount) => void (totalBytes += byteCount),
+        addCompletedBytes(byteCount) {
+          completedBytes += byteCount;
+          const percent = Math.min(100, Math.floor((100 * completedBytes) / totalBytes));
+          if (percent > reportedPercent) onProgress?.((reportedPercent = percent) / 100);
+        },
+      }),
+    );
   } finally {
     unsubscribe();
     signal?.removeEventListener('abort', abortTransfer);

@@ -1,9 +1,11 @@
 // The driver's commands. Each validates its fields and calls core/.
-import { resolve } from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { basename, resolve } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 import { z } from 'zod';
 import { saveAiSettings } from '../../core/ai/aiSettings';
 import { testAiKey } from '../../core/ai/testAiKey';
+import { exportArchive } from '../../core/archive/exportArchive';
+import { importFile } from '../../core/archive/importFile';
 import { captureShare } from '../../core/capture/captureShare';
 import type { CoreContext } from '../../core/context';
 import { moveToLibrary } from '../../core/items/moveItems';
@@ -132,6 +134,15 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
       },
     ),
     listHttpRequests: async () => ({ requests: network.requests }),
+    exportArchive: defineCommand({ outputDirectory: z.string() }, async ({ outputDirectory }) => {
+      const { files, ...summary } = await exportArchive(context, {
+        outputDirectory: getFileUri(outputDirectory),
+      });
+      return { paths: files.map(({ uri }) => fileURLToPath(uri)), ...summary };
+    }),
+    importFile: defineCommand({ path: z.string() }, ({ path }) =>
+      importFile(context, sharedFile.parse({ path, name: basename(path) })),
+    ),
     deleteAllData: () => deleteAllData(context),
   };
 }
