@@ -1,0 +1,24 @@
+// Runs an Expo CLI command on the dev project, without a request to an outside host.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { dirname } from 'node:path';
+import { buildVendorFiles } from './buildVendorFiles';
+
+// Headless mode skips the download of the native debugger and the Bonjour announcement.
+const OFFLINE_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+
+/** Builds the vendor files first. Rejects when the command exits with a non-zero code. */
+export async function runExpo(cliArguments: string[], variables: Record<string, string> = {}): Promise<void> {
+  await buildVendorFiles();
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
+    cwd: dirname(__dirname),
+    env: { ...process.env, ...OFFLINE_VARIABLES, ...variables },
+    stdio: 'inherit',
+  });
+  const forwardSignal = (signal: NodeJS.Signals): boolean => child.kill(signal);
+  process.on('SIGINT', forwardSignal).on('SIGTERM', forwardSignal);
+  await once(child, 'exit');
+  process.off('SIGINT', forwardSignal).off('SIGTERM', forwardSignal);
+  if (child.exitCode)
+    throw new Error(`expo ${cliArguments.join(' ')} failed with exitCode=${child.exitCode}`);
+}
