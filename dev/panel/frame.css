@@ -57,6 +57,17 @@ body,
   isolation: isolate;
 }
 
+/* A covered screen keeps its layout, as on a phone. Without one, FlashList would mount every row. */
+.dev-app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* A phone draws no focus ring around a text field. */
+.dev-app :is(input, textarea) {
+  outline: none;
+}
+
 .dev-source-app {
   background:
     linear-gradient(var(--dev-border) 0 0) 50% 76px / calc(100% - 40px) 180px no-repeat,

@@ -93,7 +93,7 @@
 .dev-wide .dev-panel {
   position: static;
   width: 320px;
-  max-height: min(844px, 100% - 20px);
+  height: min(780px, 100% - 20px);
   border: 1px solid var(--dev-border);
   border-radius: 14px;
   box-shadow: none;
