@@ -11,6 +11,8 @@ const LIGHT_PALETTE = {
   text: '#171717',
   secondaryText: '#666666',
   input: '#EDEDED',
+  /** A field that holds coloured chips, which the input fill would dull. */
+  field: '#FCFCFC',
   accent: '#F76808',
   accentText: '#B34000',
   onAccent: '#FFFFFF',
@@ -26,6 +28,7 @@ const LIGHT_PALETTE = {
   toastText: '#FFFFFF',
   toastAction: '#FFB381',
   scrim: 'rgba(0, 0, 0, 0.4)',
+  overlay: 'rgba(255, 255, 255, 0.97)',
   /** Barcodes and transparent pictures are shown on white in both themes. */
   paper: '#FFFFFF',
   paperText: '#171717',
@@ -45,6 +48,7 @@ const DARK_PALETTE: Palette = {
   text: '#FFFFFF',
   secondaryText: '#A0A0A0',
   input: '#282828',
+  field: '#0D0D0D',
   accent: '#F76808',
   accentText: '#FF9A57',
   onAccent: '#FFFFFF',
@@ -60,6 +64,7 @@ const DARK_PALETTE: Palette = {
   toastText: '#FFFFFF',
   toastAction: '#FFB381',
   scrim: 'rgba(0, 0, 0, 0.6)',
+  overlay: 'rgba(30, 30, 30, 0.97)',
   paper: '#FFFFFF',
   paperText: '#171717',
 };

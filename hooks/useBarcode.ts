@@ -1,0 +1,36 @@
+// What showing a barcode to a scanner needs: the redrawn symbol and a bright display.
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Barcode } from '../core/models';
+import { useRuntime } from './useRuntime';
+
+export interface BarcodeDrawing {
+  svg: string;
+  aspectRatio: number;
+}
+
+/** Undefined while drawing; null when the code cannot be redrawn exactly. The encoder loads on first use. */
+export function useBarcodeDrawing(barcode: Barcode): BarcodeDrawing | null | undefined {
+  const { data, isError } = useQuery({
+    queryKey: ['barcodeDrawing', barcode],
+    queryFn: async () => (await import('../core/barcodes/drawBarcode')).drawBarcode(barcode),
+  });
+  return isError ? null : data;
+}
+
+/** Full brightness while the component is mounted and the app is in front. */
+export function useFullBrightness(): void {
+  const { hardware } = useRuntime().services;
+  useEffect(() => {
+    // The code still scans at the user's own brightness, so a refusal is not reported.
+    const setBrightness = (isFull: boolean): void =>
+      void hardware.setFullBrightness(isFull).catch(() => undefined);
+    setBrightness(true);
+    const subscription = AppState.addEventListener('change', (state) => setBrightness(state === 'active'));
+    return () => {
+      subscription.remove();
+      setBrightness(false);
+    };
+  }, [hardware]);
+}

@@ -1,0 +1,10 @@
+// Counts with their noun.
+
+export function formatNumber(count: number): string {
+  return count.toLocaleString('en-US');
+}
+
+/** "1 item", "2,000 items". */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? noun : pluralNoun}`;
+}
