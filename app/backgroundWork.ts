@@ -1,0 +1,48 @@
+// The work that no screen asks for: the iOS inbox, start-up cleanup and the job queue.
+import { AppState } from 'react-native';
+import { ingestInbox } from '../core/inbox/ingestInbox';
+import { writeTagSnapshot } from '../core/inbox/tagSnapshot';
+import { runStartupMaintenance } from '../core/jobs/jobRunner';
+import { compactIndex } from '../core/search/indexMaintenance';
+import type { Unsubscribe } from '../core/services';
+import type { Runtime } from '../hooks/useRuntime';
+import { showError, showToast } from '../hooks/useToast';
+import { quoteNames } from '../utils/quoteNames';
+
+/** Lets the first rows be read and drawn before any job competes for the database. */
+const STARTUP_DELAY_MS = 300;
+
+export async function runBackgroundTask({ context, jobRunner }: Runtime, signal: AbortSignal): Promise<void> {
+  await ingestInbox(context);
+  await jobRunner.drainJobs({ signal });
+  await writeTagSnapshot(context);
+  await compactIndex(context, signal);
+}
+
+export function startForegroundWork({ context, jobRunner }: Runtime): Unsubscribe {
+  async function synchronizeInbox(): Promise<void> {
+    const failures = await ingestInbox(context);
+    if (failures.length > 0)
+      showToast(`Couldn’t save ${quoteNames(failures.map(({ name }) => name ?? 'Unnamed file'))}`);
+    await writeTagSnapshot(context);
+  }
+
+  let stopJobs: Unsubscribe | undefined;
+  const startupTimer = setTimeout(() => {
+    stopJobs = jobRunner.startJobs(showError);
+    runStartupMaintenance(context).catch(showError);
+  }, STARTUP_DELAY_MS);
+  synchronizeInbox().catch(showError);
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') synchronizeInbox().catch(showError);
+  });
+  const unsubscribeFromEvents = context.events.subscribe(({ type }) => {
+    if (type === 'changed') writeTagSnapshot(context).catch(showError);
+  });
+  return () => {
+    clearTimeout(startupTimer);
+    stopJobs?.();
+    appStateSubscription.remove();
+    unsubscribeFromEvents();
+  };
+}

@@ -1,0 +1,66 @@
+// The queue, one entry at a time.
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { PendingScreen } from '../../components/PendingScreen';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Screen, StackHeader } from '../../components/Screen';
+import type { EntryReference } from '../../core/models';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useQueueReferences } from '../../hooks/useEntries';
+import { useItemActions } from '../../hooks/useItemActions';
+import { useReviewSession } from '../../hooks/useReviewSession';
+import { formatCount, formatNumber } from '../../utils/formatCount';
+import { ReviewEntry } from './ReviewEntry';
+
+function ReviewSteps({ queue }: { queue: readonly EntryReference[] }): ReactElement {
+  const navigation = useAppNavigation();
+  const { confirmDeletion } = useItemActions();
+  const session = useReviewSession(queue);
+  const { currentEntry, doneCount, totalCount } = session;
+  return (
+    <Screen>
+      <StackHeader
+        title={currentEntry ? `${formatNumber(doneCount + 1)} of ${formatNumber(totalCount)}` : 'Review'}
+      >
+        <IconButton
+          label="Undo last step"
+          icon="arrow-undo-outline"
+          tone="neutral"
+          disabled={!session.canUndo}
+          onPress={session.undoLastStep}
+        />
+        {currentEntry && (
+          <IconButton
+            label="Delete"
+            icon="trash-outline"
+            tone="destructive"
+            onPress={() => confirmDeletion(currentEntry.itemIds)}
+          />
+        )}
+      </StackHeader>
+      <ProgressBar label="Review progress" fraction={totalCount === 0 ? 1 : doneCount / totalCount} />
+      {currentEntry ? (
+        <ReviewEntry key={currentEntry.id} reference={currentEntry} session={session} />
+      ) : (
+        <EmptyState
+          icon="checkmark"
+          title={queue.length === 0 ? 'Queue clear' : 'That’s all for now'}
+          message={
+            queue.length === 0
+              ? 'Everything you kept is in your library.'
+              : `${formatCount(queue.length, 'entry is', 'entries are')} still in the Queue.`
+          }
+        >
+          <Button label="Done" tone="prominent" onPress={() => navigation.goBack()} />
+          {queue.length > 0 && <Button label="Review the rest" onPress={session.restartSession} />}
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+export function ReviewScreen(): ReactElement {
+  const query = useQueueReferences();
+  return query.data ? <ReviewSteps queue={query.data} /> : <PendingScreen title="Review" query={query} />;
+}
