@@ -6,6 +6,7 @@ import type { SharedFile } from '../models';
 import type { RangeReader } from '../services';
 import { type BookmarkSummary, createBookmarkImport } from './bookmarkImports';
 import { inspectFile } from './inspectFile';
+import { createRefusal } from './openArchive';
 import {
   findOmittedPartNumbers,
   restoreArchives,
@@ -19,7 +20,7 @@ export interface ImportResult extends RestoreSummary, BookmarkSummary {
   /** The other parts of a restored export, which were not among the files. */
   omittedPartNumbers: number[];
   /** When several files were given: the bookmark files that were refused. */
-  refusedFiles: { name: string; message: string }[];
+  refusedFiles: { name: string | null; message: string }[];
   /** True after an abort. What was saved until then is whole and stays. */
   isCancelled: boolean;
 }
@@ -71,7 +72,9 @@ export async function importFiles(
     return await runTransfer(context, options, async (transfer) => {
       const sources: RestoreSources = { archives: [], otherFiles: [] };
       for (const file of pickedFiles) {
-        const reader = await files.openReader(file.uri);
+        const reader = await files.openReader(file.uri).catch(() => {
+          throw createRefusal(file.name, 'unavailable');
+        });
         readers.push(reader);
         const source = await inspectFile(file, reader);
         if ('manifest' in source) sources.archives.push(source);

@@ -83,9 +83,12 @@ export async function insertRecords(
     sql,
     items.flatMap(({ rowId, tags }) => (tags.length > 0 ? rowId : [])),
   );
+  // A tag that was renamed after the export can have taken a suggested name.
   await sql.runStatement(
     `INSERT OR IGNORE INTO tag_suggestion (item_id, name, confidence, is_pending)
-     SELECT value ->> 'rowId', value ->> 'name', value ->> 'confidence', value ->> 'isPending' FROM json_each(?)`,
+     SELECT value ->> 'rowId', value ->> 'name', value ->> 'confidence', value ->> 'isPending' AND NOT EXISTS (
+       SELECT 1 FROM item_tag JOIN tag ON tag.id = tag_id WHERE item_id = value ->> 'rowId' AND name = value ->> 'name'
+     ) FROM json_each(?)`,
     items.flatMap(({ rowId, suggestions }) => suggestions.map((suggestion) => ({ ...suggestion, rowId }))),
   );
   await enqueueJobs(

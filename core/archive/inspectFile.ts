@@ -9,7 +9,6 @@ const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];
 
 /** A picked file that is not a part of an export. */
 export interface InputFile extends SharedFile {
-  name: string;
   sizeBytes: number;
   /** Null for a file that is no zip; the refusal for a zip that cannot be read. */
   zip: ZipArchive | Error | null;
@@ -17,9 +16,9 @@ export interface InputFile extends SharedFile {
 
 /** `reader` must stay open while the result is used. */
 export async function inspectFile(file: SharedFile, reader: RangeReader): Promise<Archive | InputFile> {
-  const inputFile = { ...file, name: file.name ?? 'Untitled', sizeBytes: reader.sizeBytes };
+  const inputFile = { ...file, sizeBytes: reader.sizeBytes };
   const signature = String.fromCharCode(...(await reader.readRange(0, 4)));
-  const isTruncatedZip = signature.length < 4 && /\.zip$/i.test(inputFile.name);
+  const isTruncatedZip = signature.length < 4 && /\.zip$/i.test(file.name ?? '');
   if (!ZIP_SIGNATURES.includes(signature) && !isTruncatedZip) return { ...inputFile, zip: null };
   try {
     const zip = await openZip(reader);

@@ -25,14 +25,15 @@ const REFUSAL_CAUSES = {
   encrypted: 'is protected by a password. Pick the zip that Tagnook made.',
   foreign: 'isn’t a Tagnook export. If it holds a bookmark file, unzip it and pick that file.',
   newer: 'was made by a newer version of Tagnook. Update the app, then try again.',
+  unavailable: 'couldn’t be opened. Pick it again.',
 };
 
-export function createRefusal(fileName: string, cause: keyof typeof REFUSAL_CAUSES): UserFacingError {
-  return new UserFacingError(`“${fileName}” ${REFUSAL_CAUSES[cause]}`);
+export function createRefusal(fileName: string | null, cause: keyof typeof REFUSAL_CAUSES): UserFacingError {
+  return new UserFacingError(`${fileName === null ? 'This file' : `“${fileName}”`} ${REFUSAL_CAUSES[cause]}`);
 }
 
 export interface Archive {
-  fileName: string;
+  fileName: string | null;
   zip: ZipArchive;
   manifest: Manifest;
   itemsEntry: ZipEntry;
@@ -50,7 +51,7 @@ function parseJson<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | un
 }
 
 /** Null for a zip that is no export. Rejects with ZipError when the manifest cannot be read. */
-export async function openArchive(zip: ZipArchive, fileName: string): Promise<Archive | null> {
+export async function openArchive(zip: ZipArchive, fileName: string | null): Promise<Archive | null> {
   // An export that was unzipped and zipped again can have a root directory, and names in NFD.
   const entries = new Map([...zip.entries].map(([name, entry]) => [name.normalize('NFC'), entry]));
   const [manifestEntry] = [...entries.values()]
