@@ -8,6 +8,8 @@ import { type AddTagsResult, writeItemTags } from '../tags/tagItems';
 import type { SuggestedTag } from './aiResults';
 import { createTagNameMatcher } from './matchTagNames';
 
+const ADJACENT_SUGGESTION_COUNT = 250;
+
 /** A name that was dismissed, or that the item has as a tag, does not become pending. */
 export async function writeSuggestions(
   sql: SqlSession,
@@ -17,13 +19,15 @@ export async function writeSuggestions(
   const matchTagName = createTagNameMatcher(
     await sql.queryColumn('SELECT name FROM tag ORDER BY used_at DESC'),
   );
-  // Names pending on other items become known too, so that accepting them all creates one tag.
-  (
-    await sql.queryColumn<string>(
-      'SELECT DISTINCT +name FROM tag_suggestion WHERE is_pending OR +item_id = ?',
-      itemRowId,
-    )
-  ).forEach(matchTagName);
+  // Suggestions of this item and its neighbours in capture order become known too, so that accepting a batch
+  // creates one tag per topic.
+  const adjacentNames = await sql.queryColumn<string>(
+    `SELECT name FROM (SELECT name FROM tag_suggestion WHERE item_id >= ?1 ORDER BY item_id LIMIT ?2)
+     UNION SELECT name FROM (SELECT name FROM tag_suggestion WHERE item_id < ?1 ORDER BY item_id DESC LIMIT ?2)`,
+    itemRowId,
+    ADJACENT_SUGGESTION_COUNT,
+  );
+  adjacentNames.forEach(matchTagName);
   await sql.runStatement(
     `INSERT OR IGNORE INTO tag_suggestion (item_id, name, confidence, is_pending)
      SELECT ?1, value ->> 0, value ->> 1,
