@@ -23,8 +23,15 @@ async function readStoredFile(
   if (sizeBytes === 0) throw new ExtractionStopError('empty_file');
   if (sizeBytes > LIMITS.extractionFileBytes) throw new ExtractionStopError('file_too_large');
 
-  if (kind === 'pdf') return readPdf(services, input, collector);
-  if (kind === 'image') return readImage(images, fileUri, collector);
+  try {
+    if (kind === 'pdf') return await readPdf(services, input, collector);
+    if (kind === 'image') return await readImage(images, fileUri, collector);
+  } catch (error) {
+    // The kind can rest on the name alone: a download called "ticket.pdf" may be a web page.
+    const { isTextFile } = await import('./documents/detectDocumentFormat');
+    if (error instanceof ExtractionStopError || !(await runWithReader(files, fileUri, isTextFile)))
+      throw error;
+  }
   const { readDocument } = await import('./documents/readDocument');
   return runWithReader(files, fileUri, (reader) =>
     readDocument(reader, mimeType, collector, input.checkCancellation),

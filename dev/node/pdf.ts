@@ -4,12 +4,13 @@ import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { createCanvas } from '@napi-rs/canvas';
 import type { PdfDocument } from '../../core/services';
-import { openPdfDocument, type PageRenderer } from '../recognition/pdfText';
+import { forceImageSmoothing, openPdfDocument, type PageRenderer } from '../recognition/pdfText';
 
 const PACKAGE_DIRECTORY = dirname(require.resolve('pdfjs-dist/package.json'));
 
 const renderPage: PageRenderer = async (page, viewport, targetUri) => {
   const canvas = createCanvas(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  forceImageSmoothing(canvas.getContext('2d'));
   await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
   await writeFile(fileURLToPath(targetUri), await canvas.encode('jpeg', 90));
 };

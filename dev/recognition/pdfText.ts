@@ -7,6 +7,11 @@ const LONG_EDGE_PIXELS = 2000;
 /** Draws `page` on a canvas of the viewport's size and writes it to `targetUri` as a JPEG. */
 export type PageRenderer = (page: PDFPageProxy, viewport: PageViewport, targetUri: string) => Promise<void>;
 
+/** pdf.js turns smoothing off when it enlarges a scan, and Tesseract misreads the blocky letters. */
+export function forceImageSmoothing(canvasContext: { imageSmoothingEnabled: boolean }): void {
+  Object.defineProperty(canvasContext, 'imageSmoothingEnabled', { get: () => true, set: () => undefined });
+}
+
 async function readPageText(page: PDFPageProxy): Promise<string> {
   let text = '';
   let previousEnd = { x: 0, y: 0 };

@@ -1,5 +1,7 @@
 // Chooses a file's reader from its first bytes. The declared type only decides between kinds of text.
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
+import { detectFileType, SIGNATURE_BYTE_COUNT } from '../../capture/detectFileType';
+import type { RangeReader } from '../../services';
 import { decodeText } from '../../text/decodeText';
 
 export type DocumentFormat = 'zip' | 'compound' | 'email' | 'html' | 'xhtml' | 'svg' | 'text' | 'binary';
@@ -40,4 +42,12 @@ export function detectDocumentFormat(
   if (mimeType === 'application/xhtml+xml') return 'xhtml';
   if (mimeType === 'text/html' || /^\s*<(!doctype html|html)[\s>]/i.test(text)) return 'html';
   return mimeType === 'image/svg+xml' ? 'svg' : 'text';
+}
+
+/** False for a PDF or a picture, even one that consists of printable characters. */
+export async function isTextFile(reader: RangeReader): Promise<boolean> {
+  const header = await reader.readRange(0, SIGNATURE_BYTE_COUNT);
+  return (
+    detectFileType(header, { name: null, mimeType: null }).kind === 'file' && !isBinary(decodeText(header))
+  );
 }

@@ -1,5 +1,7 @@
 // An email's subject, people, body and attachment names.
+import { getBOMEncoding } from '@exodus/bytes/encoding.js';
 import PostalMime, { type Address } from 'postal-mime';
+import { decodeText } from '../../text/decodeText';
 import { readHtml } from '../markup/readHtml';
 import type { AppendText } from '../markup/textHandler';
 
@@ -9,7 +11,9 @@ function formatAddress({ name, address, group }: Address): string {
 }
 
 export async function readEmail(bytes: Uint8Array, appendText: AppendText): Promise<void> {
-  const { subject, from, to = [], cc = [], text, html, attachments } = await PostalMime.parse(bytes);
+  // A byte-order mark means that a text editor saved the whole message in one encoding.
+  const message = getBOMEncoding(bytes) ? decodeText(bytes) : bytes;
+  const { subject, from, to = [], cc = [], text, html, attachments } = await PostalMime.parse(message);
   const appendLines = (lines: (string | null | undefined)[]): void =>
     appendText(`\n\n${lines.filter(Boolean).join('\n')}\n\n`);
   appendLines([subject, from && formatAddress(from), [...to, ...cc].map(formatAddress).join(', ')]);

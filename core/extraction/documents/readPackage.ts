@@ -8,14 +8,23 @@ import { readOfficeDocument } from './readOfficeDocument';
 import { OPEN_DOCUMENT_MANIFEST_PART, readOpenDocument } from './readOpenDocument';
 import { PASS_PART, readPass } from './readPass';
 
-type PackageReader = (documentPackage: DocumentPackage, collector: ContentCollector) => Promise<void>;
+async function readParts(documentPackage: DocumentPackage, collector: ContentCollector): Promise<void> {
+  const { hasPart, partNames, openNestedPackage } = documentPackage;
+  if (hasPart('_rels/.rels') || hasPart('word/document.xml'))
+    return readOfficeDocument(documentPackage, collector);
+  if (hasPart(EPUB_CONTAINER_PART)) return readEpub(documentPackage, collector);
+  if (hasPart(OPEN_DOCUMENT_MANIFEST_PART) || hasPart('content.xml'))
+    return readOpenDocument(documentPackage, collector);
+  if (hasPart(PASS_PART)) return readPass(documentPackage, collector);
 
-const READERS: { markerParts: string[]; readContent: PackageReader }[] = [
-  { markerParts: ['_rels/.rels', 'word/document.xml'], readContent: readOfficeDocument },
-  { markerParts: [EPUB_CONTAINER_PART], readContent: readEpub },
-  { markerParts: [OPEN_DOCUMENT_MANIFEST_PART, 'content.xml'], readContent: readOpenDocument },
-  { markerParts: [PASS_PART], readContent: readPass },
-];
+  // A .pkpasses file holds one pass for each traveller or leg.
+  const passNames = partNames.filter((name) => /^(?!__MACOSX\/).*\.pkpass$/i.test(name));
+  if (passNames.length === 0) throw new ExtractionStopError('unsupported_type');
+  for (const name of passNames) {
+    await readPass(await openNestedPackage(name), collector);
+    collector.appendText('\n\n');
+  }
+}
 
 export async function readPackage(
   reader: RangeReader,
@@ -23,12 +32,10 @@ export async function readPackage(
   checkCancellation: () => Promise<void>,
 ): Promise<void> {
   try {
-    const documentPackage = await openPackage(reader, checkCancellation);
-    const match = READERS.find(({ markerParts }) => markerParts.some(documentPackage.hasPart));
-    if (!match) throw new ExtractionStopError('unsupported_type');
-    await match.readContent(documentPackage, collector);
+    await readParts(await openPackage(reader, checkCancellation), collector);
   } catch (error) {
-    if (!(error instanceof ZipError) || error.reason === 'damaged') throw error;
-    throw new ExtractionStopError(error.reason === 'encrypted' ? 'locked' : 'unzip_limit');
+    throw error instanceof ZipError && error.reason === 'encrypted'
+      ? new ExtractionStopError('locked')
+      : error;
   }
 }
