@@ -15,6 +15,8 @@ export interface BookmarkSummary {
   skippedCount: number;
   /** Bookmarks whose title, note or tags were cut to the limits. */
   shortenedCount: number;
+  /** True when the counts include a bookmark file. */
+  hasBookmarks: boolean;
 }
 
 /** Throws at once for a zip that is not Pocket's. The returned function imports and adds to `summary`. */
@@ -38,6 +40,7 @@ export function createBookmarkImport(
     summary.importedCount += counts.importedCount;
     summary.skippedCount += counts.skippedCount;
     summary.shortenedCount += counts.shortenedCount;
+    summary.hasBookmarks = true;
   }
 
   const { zip } = file;

@@ -59,6 +59,7 @@ async function writeParts(
   }
   await transfer.checkCancellation();
   setPreference(context, 'lastExportAt', exportedAt);
+  context.events.emitEvent({ type: 'changed' });
   return result;
 }
 

@@ -35,6 +35,7 @@ async function importSources(
     skippedCount: 0,
     repairedCount: 0,
     shortenedCount: 0,
+    hasBookmarks: false,
     missingTitles: [],
     omittedPartNumbers: findOmittedPartNumbers(sources.archives),
     refusedFiles: [],
