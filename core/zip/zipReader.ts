@@ -65,21 +65,17 @@ function decompressEntry(source: ZipSource, entry: ZipEntry): AsyncGenerator<Uin
   throw new ZipError('damaged', `unsupported compressionMethod=${entry.compressionMethod}`);
 }
 
-/** `maxInflatedBytes` bounds the bytes that all reads produce together. The caller closes `source`. */
-export async function openZip(source: ZipSource, maxInflatedBytes = Infinity): Promise<ZipArchive> {
+/** The caller closes `source`. */
+export async function openZip(source: ZipSource): Promise<ZipArchive> {
   const entries = await readCentralDirectory(source);
   const yieldIfDue = createYieldPoint();
-  let inflatedBytes = 0;
 
   async function* readChunks(entry: ZipEntry): AsyncGenerator<Uint8Array> {
     let byteCount = 0;
     let checksum = 0;
     for await (const chunk of decompressEntry(source, entry)) {
       byteCount += chunk.length;
-      inflatedBytes += chunk.length;
       if (byteCount > entry.sizeBytes) break;
-      if (inflatedBytes > maxInflatedBytes)
-        throw new ZipError('size_limit', `maxInflatedBytes=${maxInflatedBytes}`);
       checksum = updateChecksum(chunk, checksum);
       yield chunk;
       await yieldIfDue();

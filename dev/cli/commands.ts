@@ -6,8 +6,11 @@ import { saveAiSettings } from '../../core/ai/aiSettings';
 import { testAiKey } from '../../core/ai/testAiKey';
 import { exportArchive } from '../../core/archive/exportArchive';
 import { importFile } from '../../core/archive/importFile';
+import { removeFromBundle } from '../../core/bundles/editBundle';
 import { captureShare } from '../../core/capture/captureShare';
 import type { CoreContext } from '../../core/context';
+import { deleteItems } from '../../core/items/deleteItems';
+import { mergeDuplicate } from '../../core/items/mergeDuplicate';
 import { moveToLibrary } from '../../core/items/moveItems';
 import { listItemIds } from '../../core/items/readItems';
 import { updateItem } from '../../core/items/updateItem';
@@ -80,6 +83,15 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
     }),
     moveToLibrary: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
       await moveToLibrary(context, itemIds);
+    }),
+    deleteItems: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+      await deleteItems(context, itemIds);
+    }),
+    removeFromBundle: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+      await removeFromBundle(context, itemIds);
+    }),
+    mergeDuplicate: defineCommand({ itemId: z.string() }, async ({ itemId }) => {
+      await mergeDuplicate(context, itemId);
     }),
     search: defineCommand(
       {

@@ -6,7 +6,9 @@ import { createInterface } from 'node:readline';
 
 const killCallbacks: (() => Promise<void>)[] = [];
 
-afterEach(() => Promise.all(killCallbacks.splice(0).map((killProcess) => killProcess())));
+// Scripts use this module outside Jest.
+const testGlobals = globalThis as { afterEach?: (hook: () => unknown) => void };
+testGlobals.afterEach?.(() => Promise.all(killCallbacks.splice(0).map((killProcess) => killProcess())));
 
 export function startDriver(dataDirectory: string) {
   const child = spawn(process.execPath, ['--import', 'tsx', 'dev/cli/main.ts', dataDirectory], {
