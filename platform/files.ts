@@ -39,9 +39,11 @@ export function createFileService(): FileService {
       return directory.exists ? directory.list().map(describeEntry) : [];
     },
     createDirectory: async (uri) => void createDirectory(new Directory(uri)),
-    // Every source is a file: URI, because the share receiver and the pickers copy content: streams themselves.
     async copyFile(sourceUri, targetUri) {
-      await new File(sourceUri).copy(new File(targetUri), { overwrite: true });
+      const [source, target] = [new File(sourceUri), new File(targetUri)];
+      await source.copy(target, { overwrite: true });
+      // A pipe-backed content: provider yields an empty copy and no error.
+      if (target.size < source.size) throw new Error(`Copied size=${target.size}, expected ${source.size}`);
       await DeviceSupport.syncFile(targetUri);
     },
     moveFile: async (sourceUri, targetUri) =>

@@ -21,7 +21,7 @@ const UNREADABLE_CAPTURE: IngestionResult = {
   failures: [{ name: null, reason: 'unreadable' }],
 };
 
-const ingestionMutex = new Mutex();
+const ingestionMutexes = new WeakMap<CoreContext, Mutex>();
 
 /** For a step that leaves its file in place when it fails, so that the next run repeats it. */
 const ignoreError = (): void => undefined;
@@ -70,7 +70,9 @@ export async function ingestInbox(context: CoreContext): Promise<CaptureFailure[
   const { files, shareTarget } = context.services;
   const { inboxDirectory } = shareTarget;
   if (inboxDirectory === null) return [];
-  return ingestionMutex.runExclusive(async () => {
+  const mutex = ingestionMutexes.get(context) ?? new Mutex();
+  ingestionMutexes.set(context, mutex);
+  return mutex.runExclusive(async () => {
     await deleteAbandonedStaging(files, joinUri(inboxDirectory, STAGING_DIRECTORY_NAME)).catch(ignoreError);
     return ingestCommittedCaptures(context, joinUri(inboxDirectory, COMMITTED_DIRECTORY_NAME));
   });
