@@ -1,15 +1,12 @@
 // Asks for a new capture's tags and, with auto-sort on, sorts it. A failed request leaves it unsuggested.
-import type { JobHandler, JobInput } from '../jobs/jobHandler';
+import type { JobHandler } from '../jobs/jobHandler';
 import { readAiConfig, readAiConnection } from './aiSettings';
 import { readTagRequest, requestTags } from './requestTags';
 import { sortItems } from './sortItems';
 import { writeSuggestions } from './suggestions';
 
 export const suggestJob: JobHandler = {
-  async runJob(
-    context,
-    { item, itemRowId, checkCancellation, skipRetryDelays }: JobInput & { skipRetryDelays?: boolean },
-  ) {
+  async runJob(context, { item, itemRowId, checkCancellation, skipRetryDelays }) {
     const { database, services } = context;
     const connection = await database.runRead((sql) => readAiConnection(context, sql));
     const request = await database.runRead((sql) => readTagRequest(sql, item.id));
