@@ -21,6 +21,8 @@ const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
 // These end a URL in running text, also where no space follows.
 const URL_TERMINATOR_PATTERN =
   /[\u3001\u3002\uff01\uff0c\uff1a\uff1b\uff1f\u201c\u201d\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\u00a0]/g;
+// No bracket, quote or final punctuation makes its end ambiguous, so it needs no link detection.
+const PLAIN_URL_PATTERN = /^[\w./:?=&%#-]+[\w/]$/;
 const LIST_MARKER_PATTERN = /^\s*(?:\d+[.)]|[-*•])\s+/;
 const MARKDOWN_LABEL_PATTERN = /\[([^[\]]*)\]\($/;
 const OPENING_PUNCTUATION_PATTERN = /[\s:：|–—(（<[-]+["“]?$/;
@@ -36,8 +38,9 @@ function findUrlRanges(line: string): UrlRange[] {
   const ranges: UrlRange[] = [];
   // Each scheme starts its own candidate, so that a word or a colon directly before it is not part of the URL.
   for (const { 0: candidate, index } of spacedLine.matchAll(/https?:\/\/(?:(?![,;]https?:|\]\()\S)+/gi)) {
-    const [link] = find(candidate, 'url');
-    if (link?.start === 0 && parseWebUrl(link.value)) ranges.push({ start: index, end: index + link.end });
+    const url = PLAIN_URL_PATTERN.test(candidate) ? candidate : find(candidate, 'url')[0]?.value;
+    if (url && candidate.startsWith(url) && parseWebUrl(url))
+      ranges.push({ start: index, end: index + url.length });
   }
   return ranges;
 }
