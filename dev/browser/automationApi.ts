@@ -1,6 +1,5 @@
 // `window.tagnook`: the stand-ins and the open core, for the dev panel, browser tests, scripts and the console.
 import { getRuntime } from '../../app/runtime';
-import { createEventBus } from '../../core/events';
 import { SAMPLE_PAGES } from '../samples/pages';
 import { useDeviceActivity, useDeviceSettings } from './deviceState';
 import { type Seed, seedItems } from './seedItems';
@@ -30,15 +29,7 @@ export function createAutomationApi(services: BrowserServices): AutomationApi {
     deviceSettings: useDeviceSettings,
     deviceActivity: useDeviceActivity,
     getRuntime: () => getRuntime(services),
-    async seedItems(seeds) {
-      const { context } = await getRuntime(services);
-      try {
-        // A separate event bus makes screens and jobs react once, not after every seed.
-        return await seedItems({ ...context, events: createEventBus() }, seeds);
-      } finally {
-        context.events.emitEvent({ type: 'changed' });
-      }
-    },
+    seedItems: async (seeds) => seedItems((await getRuntime(services)).context, seeds),
     async loadSampleLibrary() {
       const { context } = await getRuntime(services);
       const isLoaded = await context.database.runRead((sql) =>

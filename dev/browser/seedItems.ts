@@ -1,7 +1,9 @@
 // Saves prepared shares through core/, without the overlay.
 import { renameBundle } from '../../core/bundles/editBundle';
 import { captureShare } from '../../core/capture/captureShare';
-import type { CoreContext } from '../../core/context';
+import { commitChange, type CoreContext } from '../../core/context';
+import type { Database } from '../../core/db/database';
+import { createEventBus } from '../../core/events';
 import { moveToLibrary } from '../../core/items/moveItems';
 import { updateItem } from '../../core/items/updateItem';
 import type { ItemStatus, Share } from '../../core/models';
@@ -18,10 +20,10 @@ export interface Seed extends Share {
   createdAt?: number;
 }
 
-/** Returns the ids of all saved items, in order. */
-export async function seedItems(context: CoreContext, seeds: readonly Seed[]): Promise<string[]> {
+async function saveSeeds(context: CoreContext, seeds: readonly Seed[]): Promise<string[]> {
   const savedIds: string[] = [];
   const libraryIds: string[] = [];
+  const idsByTagList = new Map<string, string[]>();
   for (const { title, note, tags, status, createdAt, ...share } of seeds) {
     const { items, failures } = await captureShare(context, share, { createdAt });
     const [firstItem] = items;
@@ -31,10 +33,20 @@ export async function seedItems(context: CoreContext, seeds: readonly Seed[]): P
     const itemIds = items.map((item) => item.id);
     if (title && bundleId) await renameBundle(context, bundleId, title);
     if (title || note) await updateItem(context, id, { title: bundleId ? undefined : title, note });
-    if (tags) await addTags(context, itemIds, tags);
+    if (tags) idsByTagList.set(tags.join(), [...(idsByTagList.get(tags.join()) ?? []), ...itemIds]);
     if (status === 'library') libraryIds.push(...itemIds);
     savedIds.push(...itemIds);
   }
+  for (const [tagList, itemIds] of idsByTagList) await addTags(context, itemIds, [tagList]);
   await moveToLibrary(context, libraryIds);
   return savedIds;
+}
+
+/** Uses one transaction and emits one event. Returns the ids of the saved items, in order. */
+export function seedItems(context: CoreContext, seeds: readonly Seed[]): Promise<string[]> {
+  return commitChange(context, (sql) => {
+    const runInTransaction: Database['runWrite'] = (callback) => callback(sql);
+    const database = { ...context.database, runRead: runInTransaction, runWrite: runInTransaction };
+    return saveSeeds({ ...context, database, events: createEventBus() }, seeds);
+  });
 }

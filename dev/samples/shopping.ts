@@ -123,7 +123,7 @@ export const SHOPPING_SAMPLES: Sample[] = [
         drawLoyaltyCard({
           business: 'Chalkworks',
           caption: 'Off-peak climbing membership',
-          color: '#c2410c',
+          color: '#9a3412',
           barcode: { format: 'code128', payload: 'CW-0048213' },
         }),
     },

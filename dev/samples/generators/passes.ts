@@ -30,7 +30,7 @@ export function drawTicket({
     drawText(business, 110, 148, { size: 40, isBold: true, color }),
     drawText(caption, 790, 146, { size: 28, anchor: 'end' }),
     drawRectangle([60, 196, 780, 220], `${color}18`),
-    drawText(headline, 110, 308, { size: headline.length > 12 ? 64 : 96, isBold: true, color }),
+    drawText(headline, 110, 308, { size: headline.length > 12 ? 64 : 96, isBold: true }),
     drawText(detail, 110, 370, { size: 32 }),
     ...fields.map(([label, value], index) => {
       const [x, y] = [110 + (index % 3) * 246, 486 + Math.floor(index / 3) * 122];

@@ -13,7 +13,7 @@ export interface Receipt {
   returnCode?: string;
 }
 
-const BODY_STYLE: TextStyle = { size: 27, font: 'mono' };
+const BODY_STYLE: TextStyle = { size: 30, font: 'mono' };
 const CENTERED_STYLE: TextStyle = { ...BODY_STYLE, size: 24, anchor: 'middle' };
 
 function drawPriceRow(name: string, price: number, y: number, style = BODY_STYLE): string {

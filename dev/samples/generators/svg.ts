@@ -3,7 +3,7 @@
 const FONT_FAMILIES = {
   sans: 'Helvetica Neue, Arial, Liberation Sans, sans-serif',
   serif: 'Georgia, Liberation Serif, serif',
-  mono: 'Menlo, Consolas, DejaVu Sans Mono, monospace',
+  mono: 'Menlo, Consolas, Liberation Mono, monospace',
 };
 
 export interface TextStyle {
