@@ -1,6 +1,7 @@
 // Generates the files of the sample library, and dates each share relative to now.
 import dayjs from 'dayjs';
 import type { ItemStatus } from '../../core/models';
+import { createCanvasContext } from '../browser/canvas';
 import { createSharedFile } from '../browser/sharedFile';
 import type { Seed } from '../browser/seedItems';
 import { HOUSEHOLD_SAMPLES } from './household';
@@ -14,10 +15,10 @@ async function renderFile(name: string, content: FileContent): Promise<File> {
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(content)}`;
   await image.decode();
-  const canvas = new OffscreenCanvas(image.width, image.height);
-  canvas.getContext('2d', { willReadFrequently: true })?.drawImage(image, 0, 0);
+  const context = createCanvasContext(image.width, image.height);
+  context.drawImage(image, 0, 0);
   const type = name.endsWith('.jpg') ? 'image/jpeg' : 'image/png';
-  return new File([await canvas.convertToBlob({ type, quality: 0.9 })], name, { type });
+  return new File([await context.canvas.convertToBlob({ type, quality: 0.9 })], name, { type });
 }
 
 async function createSeed({ ageDays, files = {}, ...sample }: Sample, status: ItemStatus): Promise<Seed> {

@@ -3,6 +3,7 @@ import { expose } from 'comlink';
 import type { Worker as OcrWorker } from 'tesseract.js';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import type { ImageService } from '../../core/services';
+import { createCanvasContext } from '../browser/canvas';
 import { readBlob, writeBlob } from '../browser/opfs';
 import { BARCODE_READER_OPTIONS, convertReadResult } from '../recognition/barcodes';
 import { recognizeImageText } from '../recognition/recognizeText';
@@ -17,8 +18,7 @@ async function drawImage(
   const bitmap = await createImageBitmap(await readBlob(uri));
   const scale = Math.min(1, shortEdgePixels / Math.min(bitmap.width, bitmap.height));
   const [width, height] = [Math.round(bitmap.width * scale), Math.round(bitmap.height * scale)];
-  const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  if (!context) throw new Error(`No 2D context for width=${width}, height=${height}`);
+  const context = createCanvasContext(width, height);
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
   context.imageSmoothingQuality = 'high';

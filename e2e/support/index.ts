@@ -6,6 +6,7 @@ import { type AppDriver, createAppDriver } from './appDriver';
 export { expect };
 export * from './files';
 export * from './gestures';
+export * from './screens';
 
 export const test = baseTest.extend<{ app: AppDriver; browserErrors: string[] }>({
   /** A test that expects an error asserts on this list and then empties it. */
