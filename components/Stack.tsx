@@ -2,11 +2,12 @@
 import { styled, View } from '@tamagui/core';
 import { CARD_RADIUS } from '../constants/layout';
 
-export const Column = styled(View, { name: 'Column' });
+// React Native positions every view relatively; in a browser Tamagui does not.
+export const Column = styled(View, { name: 'Column', position: 'relative' });
 
-export const Row = styled(View, { name: 'Row', flexDirection: 'row', alignItems: 'center' });
+export const Row = styled(Column, { name: 'Row', flexDirection: 'row', alignItems: 'center' });
 
-export const Card = styled(View, {
+export const Card = styled(Column, {
   name: 'Card',
   backgroundColor: '$card',
   borderRadius: CARD_RADIUS,

@@ -7,6 +7,7 @@ export const Text = styled(TamaguiText, {
   fontFamily: '$body',
   fontSize: 15,
   lineHeight: 21,
+  textAlign: 'left',
   variants: {
     variant: {
       heading: { fontFamily: '$bold', fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
