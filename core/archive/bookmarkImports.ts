@@ -1,7 +1,7 @@
 // Passes a picked file to the bookmark importer. Pocket's export is a zip, whose CSV files are passed in turn.
 import type { CoreContext } from '../context';
 import { LIMITS, type SharedFile } from '../models';
-import { createEntrySource, SourceReadError, writeTemporaryFile } from './chunkSources';
+import { createEntrySource, CorruptSourceError, writeTemporaryFile } from './chunkSources';
 import type { InputFile } from './inspectFile';
 import { createRefusal } from './openArchive';
 import { RECORD_PROGRESS_FACTOR } from './restoreArchives';
@@ -60,7 +60,7 @@ export function createBookmarkImport(
       const source = createEntrySource(zip, entry);
       const uri = await writeTemporaryFile(context.services.files, source, transfer).catch(
         (error: unknown) => {
-          throw error instanceof SourceReadError ? createRefusal(file.name, 'damaged') : error;
+          throw error instanceof CorruptSourceError ? createRefusal(file.name, 'damaged') : error;
         },
       );
       const csvFile = { uri, name: entry.name, mimeType: 'text/csv', isTemporary: true };

@@ -3,7 +3,7 @@ import CRC32 from 'crc-32';
 import { joinUri } from '../files/locations';
 import { runWithReader } from '../files/readRange';
 import type { FileService } from '../services';
-import type { ZipArchive, ZipEntry } from '../zip/zipReader';
+import { type ZipArchive, type ZipEntry, ZipError } from '../zip/zipReader';
 import type { Transfer } from './transfer';
 
 const CHUNK_BYTES = 128 * 1024;
@@ -12,10 +12,13 @@ export type ChunkConsumer = (chunk: Uint8Array) => Promise<void>;
 /** Calls `consumeChunk` for each chunk in order, and awaits it before reading the next. */
 export type ChunkSource = (consumeChunk: ChunkConsumer) => Promise<void>;
 
-/** The source failed or its checksum differs, as opposed to a failure of the consumer. */
+/** A failure of the source, as opposed to a failure of the consumer. */
 export class SourceReadError extends Error {
   override readonly name = 'SourceReadError';
 }
+
+/** The source's bytes are wrong, so that reading it again cannot succeed. */
+export class CorruptSourceError extends SourceReadError {}
 
 /** The returned source rejects with SourceReadError, unless the consumer rejected. */
 function wrapReadErrors(source: ChunkSource): ChunkSource {
@@ -28,7 +31,10 @@ function wrapReadErrors(source: ChunkSource): ChunkSource {
         isConsuming = false;
       });
     } catch (error) {
-      throw isConsuming ? error : new SourceReadError(`Chunk source failed: ${String(error)}`);
+      if (isConsuming) throw error;
+      throw error instanceof ZipError
+        ? new CorruptSourceError(error.message)
+        : new SourceReadError(String(error));
     }
   };
 }
@@ -72,7 +78,8 @@ export function checksumSource(source: ChunkSource, onChecksum: (crc32: number) 
 
 export function verifySource(source: ChunkSource, expectedCrc32: number): ChunkSource {
   return checksumSource(source, (crc32) => {
-    if (crc32 !== expectedCrc32) throw new SourceReadError(`Read crc32=${crc32}, expected ${expectedCrc32}`);
+    if (crc32 !== expectedCrc32)
+      throw new CorruptSourceError(`Read crc32=${crc32}, expected ${expectedCrc32}`);
   });
 }
 

@@ -5,6 +5,7 @@ import { isDiskFullError, UserFacingError } from '../errors';
 import type { SharedFile } from '../models';
 import type { RangeReader } from '../services';
 import { type BookmarkSummary, createBookmarkImport } from './bookmarkImports';
+import { SourceReadError } from './chunkSources';
 import { inspectFile } from './inspectFile';
 import { createRefusal } from './openArchive';
 import {
@@ -61,6 +62,12 @@ async function importSources(
   return { ...result, isCancelled: transfer.signal.aborted };
 }
 
+function describeInterruption(error: unknown): string | null {
+  if (error instanceof SourceReadError) return 'A file couldn’t be read to its end.';
+  const isDiskFull = !(error instanceof UserFacingError) && isDiskFullError(error);
+  return isDiskFull ? 'Your phone ran out of storage, so free up some space.' : null;
+}
+
 /** A damaged, foreign or newer zip rejects with a UserFacingError before anything changes. */
 export async function importFiles(
   context: CoreContext,
@@ -84,10 +91,10 @@ export async function importFiles(
       return importSources(context, sources, transfer);
     });
   } catch (error) {
-    if (error instanceof UserFacingError || !isDiskFullError(error)) throw error;
-    throw new UserFacingError(
-      'Your phone ran out of storage. What was added so far is safe. Free up some space, then pick the same files to continue.',
-    );
+    const cause = describeInterruption(error);
+    throw cause
+      ? new UserFacingError(`${cause} What was added so far is safe. Pick the same files to continue.`)
+      : error;
   } finally {
     await Promise.allSettled(readers.map((reader) => reader.close()));
     const temporaryFiles = pickedFiles.filter(({ isTemporary }) => isTemporary);

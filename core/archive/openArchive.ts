@@ -14,7 +14,7 @@ import {
   MANIFEST_ENTRY_NAME,
   manifestSchema,
 } from './archiveFormat';
-import { createEntrySource, SourceReadError } from './chunkSources';
+import { createEntrySource, CorruptSourceError } from './chunkSources';
 import { BATCH_BYTES, BATCH_ITEM_COUNT, type Transfer } from './transfer';
 
 const MAX_JSON_BYTES = 64 * 1024 * 1024;
@@ -112,7 +112,7 @@ export async function readRecordBatches(
       appendToLine(chunk.subarray(startIndex));
     });
   } catch (error) {
-    throw error instanceof SourceReadError ? createRefusal(fileName, 'damaged') : error;
+    throw error instanceof CorruptSourceError ? createRefusal(fileName, 'damaged') : error;
   }
   parseLine();
   await flushBatch();

@@ -191,6 +191,17 @@ describe('an interrupted restore', () => {
     await expectResumable(250);
   });
 
+  test('commits no row without its file after a read error', async () => {
+    const { files } = target.context.services;
+    const reader = await files.openReader(archive.uri);
+    const fileOffset = readFileBytes(archive).indexOf('b.binb.bin') + 'b.bin'.length;
+    const readRange = (offset, length) =>
+      offset === fileOffset ? Promise.reject(new Error('EIO')) : reader.readRange(offset, length);
+    jest.spyOn(files, 'openReader').mockResolvedValueOnce({ ...reader, readRange });
+    await expect(importFile(target.context, archive)).rejects.toThrow('couldn’t be read');
+    await expectResumable(250);
+  });
+
   test('does not start with too little free space', async () => {
     jest.spyOn(target.context.services.files, 'getFreeBytes').mockResolvedValueOnce(500_000);
     await expect(importFile(target.context, archive)).rejects.toThrow('isn’t enough storage');

@@ -7,7 +7,7 @@ import {
   type ChunkSource,
   createEntrySource,
   createFileSource,
-  SourceReadError,
+  CorruptSourceError,
   trackSource,
   verifySource,
   writeTemporaryFile,
@@ -56,7 +56,7 @@ export async function storeItemFile(
       await files.moveFile(temporaryUri, getStoredFileUri(files, item.uri));
       return true;
     } catch (error) {
-      if (!(error instanceof SourceReadError)) throw error;
+      if (!(error instanceof CorruptSourceError)) throw error;
     }
   }
   return false;

@@ -7,6 +7,7 @@ import { removeStaleFiles } from '../files/cleanup';
 import { createYieldPoint } from '../scheduling';
 import { compactIndex, rebuildOutdatedIndex } from '../search/indexMaintenance';
 import type { Unsubscribe } from '../services';
+import { resumeDeletion } from '../storage/deletionList';
 import { JOB_DEFINITIONS, type JobDefinition } from './jobDefinitions';
 import { RETRY_DELAY_MS, runNextJob } from './runNextJob';
 
@@ -32,6 +33,7 @@ type Worker = (options: DrainOptions) => Promise<void>;
 /** Call once per start, after a launch share is confirmed and the inbox is ingested. */
 export async function runStartupMaintenance(context: CoreContext): Promise<void> {
   await rebuildOutdatedIndex(context);
+  await resumeDeletion(context);
   await removeStaleFiles(context);
   await reconcileApiKey(context);
 }
