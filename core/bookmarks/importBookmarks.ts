@@ -1,6 +1,5 @@
 // Imports a bookmark file into the library. Imported links get no job, so they are never fetched or sent.
 import type { CoreContext } from '../context';
-import { isDiskFullError, UserFacingError } from '../errors';
 import type { SharedFile } from '../models';
 import { createYieldPoint } from '../scheduling';
 import { saveBookmarks, splitIntoBatches } from './saveBookmarks';
@@ -30,12 +29,8 @@ export async function importBookmarks(
 ): Promise<BookmarkImportResult> {
   const result = { importedCount: 0, skippedCount: 0, shortenedCount: 0 };
   let doneCount = 0;
-  let isDataDeleted = false;
-  const unsubscribe = context.events.subscribe((event) => {
-    isDataDeleted ||= event.type === 'reset';
-  });
   const throwIfCancelled = (): void => {
-    if (signal?.aborted || isDataDeleted) throw new ImportCancelledError();
+    if (signal?.aborted) throw new ImportCancelledError();
   };
   const yieldIfDue = createYieldPoint();
 
@@ -62,15 +57,8 @@ export async function importBookmarks(
       onProgress?.(doneCount, bookmarks.length);
     }
   } catch (error) {
-    // A refusal quotes the file, whose text can resemble a disk error.
-    if (!(error instanceof UserFacingError) && isDiskFullError(error)) {
-      throw new UserFacingError(
-        `Your phone is out of space. Bookmarks added so far: ${result.importedCount}. Free up some space, then import the file again to add the rest.`,
-      );
-    }
     if (!(error instanceof ImportCancelledError)) throw error;
   } finally {
-    unsubscribe();
     // One event for the whole import: one per batch would reload every list hundreds of times.
     if (doneCount > 0) context.events.emitEvent({ type: 'changed' });
   }

@@ -29,6 +29,14 @@ function parseFolderCell(cell: string, isInstapaper: boolean): string[] {
 
 export async function parseBookmarkCsv(source: BookmarkSource, header: CsvHeader): Promise<RawBookmark[]> {
   const { columnNames } = header;
+  // A password export has url and note columns too, and its notes can be secrets.
+  if (columnNames.includes('password')) {
+    throw createLineError(
+      source,
+      header.offset,
+      'is the header of a password file. Export your bookmarks instead.',
+    );
+  }
   const isInstapaper = columnNames.includes('selection') || columnNames.includes('timestamp');
   const bookmarks: RawBookmark[] = [];
   await readCsvRows(source, header, ({ cells, offset }) => {

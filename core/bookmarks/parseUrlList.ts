@@ -5,6 +5,8 @@ import { completeUrl } from './completeUrl';
 
 // parseSharedLinks does not yield.
 const MAX_LINE_LENGTH = 20_000;
+// A leading number or bullet, and a trailing separator.
+const LIST_PUNCTUATION_PATTERN = /^(\d+[.)]|[-*•])\s+|[,;]$/g;
 const URL_SEPARATOR_PATTERN = /[\s,;|]{1,20}(?=https?:\/\/)/i;
 const DATE_CELL_PATTERN = /[,;\t]"?(\d{10}|\d{4}-\d\d-\d\dT[\d:.]+Z)"?([,;\t]|$)/;
 
@@ -26,7 +28,7 @@ export async function parseUrlList(source: BookmarkSource, isTableFile: boolean)
   let isTable = true;
   for (const { 0: rawLine, index: offset } of source.text.matchAll(/\S[^\n]*/g)) {
     await source.yieldIfDue();
-    const line = completeUrl(rawLine.trimEnd().replace(/[,;]$/, ''));
+    const line = completeUrl(rawLine.trimEnd().replace(LIST_PUNCTUATION_PATTERN, ''));
     if (!line.includes('://')) {
       label = line;
       continue;
@@ -52,7 +54,7 @@ export async function parseUrlList(source: BookmarkSource, isTableFile: boolean)
   return entries.map((entry) =>
     createRawBookmark(entry.offset, {
       url: entry.url,
-      title: hasTitleLines ? entry.label : entry.caption.replace(/^\[([^\]]*)\]$/, '$1'),
+      title: hasTitleLines ? entry.label : entry.caption,
     }),
   );
 }

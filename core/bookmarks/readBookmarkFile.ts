@@ -3,6 +3,7 @@ import { detectFileType, SIGNATURE_BYTE_COUNT } from '../capture/detectFileType'
 import { UserFacingError } from '../errors';
 import { LIMITS, type SharedFile } from '../models';
 import type { FileService } from '../services';
+import { formatBytes } from '../text/byteSizes';
 import { decodeHtml, decodeText } from '../text/decodeText';
 import type { BookmarkSource, RawBookmark, YieldPoint } from './bookmarkSource';
 import { findCsvHeader } from './findCsvHeader';
@@ -19,17 +20,13 @@ const UNSUPPORTED_CONTENT_PATTERN = /^\s*(\{|\[\s*[{["])|[\x01-\x08]/;
 const FORMAT_ADVICE =
   'Choose a Tagnook export, a browser’s bookmarks saved as HTML, a CSV file from Pocket, Raindrop or Instapaper, or a list of links.';
 
-function formatMegabytes(sizeBytes: number): string {
-  return `${Math.ceil((sizeBytes / 2 ** 20) * 10) / 10} MB`;
-}
-
 async function readFileBytes(files: FileService, uri: string): Promise<Uint8Array> {
   const sizeBytes = await files.getFileSize(uri);
   if (sizeBytes === null) throw new UserFacingError('This file is no longer available. Choose it again.');
   if (sizeBytes === 0) throw new UserFacingError('This file is empty. Export your bookmarks again.');
   if (sizeBytes > LIMITS.bookmarkFileBytes) {
     throw new UserFacingError(
-      `This file is ${formatMegabytes(sizeBytes)}, and a bookmark file can be up to ${formatMegabytes(LIMITS.bookmarkFileBytes)}. Export your bookmarks in smaller parts.`,
+      `A bookmark file must be under ${formatBytes(LIMITS.bookmarkFileBytes)}, and this one is ${formatBytes(sizeBytes)}. Export your bookmarks in smaller parts.`,
     );
   }
   return files.readBytes(uri);

@@ -4,8 +4,8 @@ import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { allocateBackdatedRowIds } from '../items/allocateRowIds';
 import { insertItems, type NewItem } from '../items/insertItems';
-import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
-import { insertItemTags, writeItemTags } from '../tags/tagItems';
+import { scheduleIndexCompaction } from '../search/searchIndex';
+import { writeItemTags } from '../tags/tagItems';
 import { findOrCreateTag } from '../tags/tagRows';
 import { normalizeTitle } from '../text/limits';
 import type { Bookmark } from './normalizeBookmarks';
@@ -83,18 +83,24 @@ async function findSavedLinks(
   );
 }
 
-/** New items have no suggestions and room for every tag, so the batch is indexed once instead of once per tag. */
+/** Call before `insertItems`, which indexes the tags. A new item has no suggestions and room for every tag. */
 async function tagNewItems(
   context: CoreContext,
   sql: SqlSession,
   items: readonly TagAssignment[],
 ): Promise<void> {
-  const pairs = items.flatMap(({ rowId, tagNames }) => tagNames.map((name) => ({ name, rowId })));
-  for (const [name, group] of groupByKey(pairs, (pair) => pair.name)) {
-    const { tagRowId } = await findOrCreateTag(context, sql, name);
-    await insertItemTags(sql, tagRowId, getRowIds(group), 'user');
-  }
-  await indexItemTags(sql, getRowIds(pairs));
+  const newNames = await sql.queryColumn<string>(
+    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM tag WHERE name = value)',
+    [...new Set(items.flatMap(({ tagNames }) => tagNames))],
+  );
+  for (const name of newNames) await findOrCreateTag(context, sql, name);
+  // SQLite checks the references at COMMIT, and then resets this pragma.
+  await sql.runStatement('PRAGMA defer_foreign_keys = ON');
+  await sql.runStatement(
+    `INSERT INTO item_tag (tag_id, item_id, origin)
+     SELECT tag.id, value ->> 0, 'user' FROM json_each(?) CROSS JOIN tag ON name = value ->> 1`,
+    items.flatMap(({ rowId, tagNames }) => tagNames.map((name) => [rowId, name])),
+  );
 }
 
 /** Returns the number of items that had no room for a tag. */
@@ -105,13 +111,10 @@ async function tagSavedItems(
 ): Promise<number> {
   let fullItemCount = 0;
   for (const [names, group] of groupByKey(items, ({ tagNames }) => tagNames.join())) {
-    fullItemCount += (await writeItemTags(context, sql, getRowIds(group), [names], 'user')).fullItemCount;
+    const rowIds = group.map(({ rowId }) => rowId);
+    fullItemCount += (await writeItemTags(context, sql, rowIds, [names], 'user')).fullItemCount;
   }
   return fullItemCount;
-}
-
-function getRowIds(rows: readonly { rowId: number }[]): number[] {
-  return rows.map(({ rowId }) => rowId);
 }
 
 /** `bookmarks` are oldest first and have distinct URLs. New items get row ids from `minRowId` up. */
@@ -141,8 +144,8 @@ export async function saveBookmarks(
     tagNames: bookmark.tagNames,
   }));
   if (items.length > 0) {
-    await insertItems(sql, items);
     await tagNewItems(context, sql, items);
+    await insertItems(sql, items);
     await scheduleIndexCompaction(sql);
   }
   return {
