@@ -13,7 +13,6 @@ import {
 } from '../models';
 import { sanitizeText, truncateText } from '../text/limits';
 import { isTagNameTooLong, normalizeTagName } from '../text/tagNames';
-import { parseWebUrl } from '../text/urls';
 
 export const ARCHIVE_FORMAT = 'tagnook-export';
 export const ARCHIVE_VERSION = 1;
@@ -111,7 +110,8 @@ export const itemRecordSchema = z
     ),
     text: z.string().nullable(),
   })
-  .refine(({ kind, url }) => kind !== 'link' || parseWebUrl(url ?? '') !== null)
+  // Only the scheme is checked, so that a stricter URL parser in a later release cannot refuse an old export.
+  .refine(({ kind, url }) => kind !== 'link' || /^https?:/i.test(url ?? ''))
   .refine(({ kind, file }) => hasStoredFile(kind) || file === null);
 
 export type Manifest = z.infer<typeof manifestSchema>;
