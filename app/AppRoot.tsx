@@ -1,5 +1,5 @@
-// The providers that everything needs, and the choice between the app and a fault screen. The root itself is
-// transparent, so that the source app shows behind the capture overlay.
+// The providers that everything needs, and the choice between the app and a fault screen. During a share the root
+// is transparent, so that the source app shows behind the capture overlay.
 import { TamaguiProvider } from '@tamagui/core';
 import { useFonts } from 'expo-font';
 import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
@@ -9,7 +9,8 @@ import { ICON_FONT_ASSETS } from '../components/Icon';
 import { FONT_ASSETS } from '../constants/fonts';
 import { FLEX_FILL } from '../constants/layout';
 import type { Services } from '../core/services';
-import { useThemeName } from '../hooks/usePalette';
+import { useCaptures } from '../hooks/useCaptures';
+import { usePalette, useThemeName } from '../hooks/usePalette';
 import type { Runtime } from '../hooks/useRuntime';
 import { tamaguiConfig } from '../tamagui.config';
 import { AppLayers } from './AppLayers';
@@ -20,6 +21,8 @@ const FaultScreen = lazy(async () => ({ default: (await import('../views/FaultSc
 
 export function AppRoot({ services }: { services: Services }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+  const { screen } = usePalette();
+  const isAppHidden = useCaptures((state) => state.isAppHidden);
   const [startup, setStartup] = useState<{ runtime: Runtime } | { error: unknown } | null>(null);
   useEffect(() => {
     if (startup !== null) return;
@@ -46,7 +49,10 @@ export function AppRoot({ services }: { services: Services }): ReactElement {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <TamaguiProvider config={tamaguiConfig} defaultTheme={useThemeName()}>
         {/* The window is edge-to-edge on both platforms, so neither resizes it for the keyboard. */}
-        <KeyboardAvoidingView behavior="padding" style={FLEX_FILL}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, backgroundColor: isAppHidden ? undefined : screen }}
+        >
           <View style={FLEX_FILL}>
             <Suspense>{renderContent()}</Suspense>
           </View>

@@ -47,6 +47,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <Row
       role="tablist"
       paddingBottom={insets.bottom}
+      paddingLeft={insets.left}
+      paddingRight={insets.right}
       backgroundColor="$bar"
       borderTopWidth={1}
       borderColor="$separator"

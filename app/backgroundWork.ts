@@ -22,8 +22,10 @@ export async function runBackgroundTask({ context, jobRunner }: Runtime, signal:
 export function startForegroundWork({ context, jobRunner }: Runtime): Unsubscribe {
   async function synchronizeInbox(): Promise<void> {
     const failures = await ingestInbox(context);
-    if (failures.length > 0)
-      showToast(`Couldn’t save ${quoteNames(failures.map(({ name }) => name ?? 'Unnamed file'))}`);
+    const names = quoteNames(failures.map(({ name }) => name ?? 'Unnamed file'));
+    if (failures.some(({ reason }) => reason === 'disk_full'))
+      showToast(`Free some storage to finish saving ${names}`);
+    else if (failures.length > 0) showToast(`Couldn’t save ${names}`);
     await writeTagSnapshot(context);
   }
 

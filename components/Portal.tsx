@@ -2,6 +2,7 @@
 import { type PropsWithChildren, type ReactElement, type ReactNode, useId, useLayoutEffect } from 'react';
 import { create } from 'zustand';
 import { ABSOLUTE_FILL, FLEX_FILL } from '../constants/layout';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { InertView } from './InertView';
 
 const useLayers = create<{ layers: ReadonlyMap<string, ReactNode> }>(() => ({ layers: new Map() }));
@@ -30,7 +31,7 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
       </InertView>
       {[...layers].map(([id, content], index) => (
         <InertView key={id} isInert={index < layers.size - 1} style={ABSOLUTE_FILL}>
-          {content}
+          <DoubleTapGuard style={FLEX_FILL}>{content}</DoubleTapGuard>
         </InertView>
       ))}
     </>

@@ -3,11 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SCREEN_PADDING } from '../constants/layout';
+import { FLEX_FILL, SCREEN_PADDING } from '../constants/layout';
 import type { ColorName } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { usePalette } from '../hooks/usePalette';
 import { IconButton } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { InertView } from './InertView';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -23,7 +25,7 @@ export function Screen({
       isInert={!useIsFocused()}
       style={{ flex: 1, backgroundColor, paddingLeft: left, paddingRight: right }}
     >
-      {children}
+      <DoubleTapGuard style={FLEX_FILL}>{children}</DoubleTapGuard>
     </InertView>
   );
 }
@@ -99,12 +101,14 @@ export function ScreenBody({ children }: PropsWithChildren): ReactElement {
 }
 
 export function BottomBar({ children }: PropsWithChildren): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useIsKeyboardVisible() ? 0 : bottom;
   return (
     <Row
       gap={8}
       paddingHorizontal={SCREEN_PADDING}
       paddingTop={8}
-      paddingBottom={useSafeAreaInsets().bottom + 8}
+      paddingBottom={bottomInset + 8}
       backgroundColor="$bar"
       borderTopWidth={1}
       borderColor="$separator"

@@ -62,7 +62,7 @@ export async function startCapture(
 }
 
 /** An earlier capture that is still saving, or that has a failure to report, is shown next. */
-export function dismissCapture({ services }: Runtime, sessionId: number): void {
+export function dismissCapture(sessionId: number, returnToSourceApp?: () => void): void {
   const wasSharing = hasShareSession();
   useCaptures.setState(({ sessions }) => ({
     sessions: sessions.filter(
@@ -70,6 +70,6 @@ export function dismissCapture({ services }: Runtime, sessionId: number): void {
     ),
   }));
   if (!wasSharing || hasShareSession()) return;
-  services.shareTarget.returnToSourceApp();
+  returnToSourceApp?.();
   setTimeout(() => useCaptures.setState({ isAppHidden: hasShareSession() }), RETURN_TRANSITION_MS);
 }

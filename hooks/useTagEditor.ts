@@ -1,5 +1,5 @@
 // The state and rules of the tag editor, for one item or many. Every change is saved at once.
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { LIMITS, type Tag } from '../core/models';
 import { listTagCompletions, type TagCompletion } from '../core/tags/tagCompletions';
@@ -47,6 +47,7 @@ export function useTagEditor(
     // With the first item's id second in the key, the ranking is read again when that item's text arrives.
     queryKey: ['tagCompletions', ...itemIds],
     queryFn: () => listTagCompletions(context, itemIds),
+    placeholderData: keepPreviousData,
   });
   const chosenTags = tags
     .filter(({ coverage }) => coverage === 'all')

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CONTROL_HEIGHT } from '../../constants/layout';
 import { useLeaveEffect } from '../../hooks/useLeaveEffect';
 import { showToast } from '../../hooks/useToast';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { Column, Row } from '../Stack';
 import { Chip, CHIP_GAP, ChipStrip } from './Chip';
 import { TagInput, type TagInputProps } from './TagInput';
@@ -51,8 +52,12 @@ export function TagEditor({ lineCount = 1, hasFixedHeight, ...inputProps }: TagE
   return (
     <Column gap={2}>
       <TagInput {...inputProps} />
-      <Column minHeight={hasFixedHeight ? lineCount * CONTROL_HEIGHT : 6}>
-        <ChipStrip key={`${editor.text}:${editor.chosenTags.length}`}>
+      <DoubleTapGuard
+        key={editor.chosenTags.length}
+        isEnabled={editor.chosenTags.length > 0}
+        style={{ minHeight: hasFixedHeight ? lineCount * CONTROL_HEIGHT : 6 }}
+      >
+        <ChipStrip key={editor.text}>
           <Column>
             {Array.from({ length: usedLineCount }, (_, lineIndex) => (
               <Row key={lineIndex} gap={CHIP_GAP}>
@@ -61,7 +66,7 @@ export function TagEditor({ lineCount = 1, hasFixedHeight, ...inputProps }: TagE
             ))}
           </Column>
         </ChipStrip>
-      </Column>
+      </DoubleTapGuard>
     </Column>
   );
 }

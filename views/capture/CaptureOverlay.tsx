@@ -1,6 +1,6 @@
 // The small sheet over the source app. It confirms only after the commit, and leaves only after it.
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, AppState, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../components/Backdrop';
 import { SlideIn } from '../../components/SlideIn';
@@ -27,7 +27,8 @@ export function CaptureOverlay({ session }: { session: CaptureSession }): ReactE
 
   async function dismissOverlay(): Promise<void> {
     if (outcome.type === 'saving') setDismissalMode('immediate');
-    else if ((await editor.submitText()) === null) dismissCapture(runtime, session.id);
+    else if ((await editor.submitText()) === null)
+      dismissCapture(session.id, () => runtime.services.shareTarget.returnToSourceApp());
   }
   useBackButton(dismissOverlay);
 
@@ -46,6 +47,15 @@ export function CaptureOverlay({ session }: { session: CaptureSession }): ReactE
     );
     return () => clearTimeout(timer);
   }, [isSaved, dismissalMode, isScreenReaderEnabled]);
+
+  // After Home or Recents, the next launch must show the app and not this overlay.
+  useEffect(() => {
+    if (!isSaved) return;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') dismissCapture(session.id);
+    });
+    return () => subscription.remove();
+  }, [isSaved, session.id]);
 
   useEffect(() => {
     Keyboard.dismiss();

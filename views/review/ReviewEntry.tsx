@@ -1,8 +1,9 @@
 // One entry under review: its content above, and the tag editor with Skip and Keep within thumb reach.
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
+import { DoubleTapGuard } from '../../components/DoubleTapGuard';
 import { DuplicateNotice } from '../../components/entries/DuplicateNotice';
 import { BottomBar } from '../../components/Screen';
 import { Column } from '../../components/Stack';
@@ -22,8 +23,6 @@ import { describeEntry } from '../../utils/describeEntry';
 import { formatRelativeDate } from '../../utils/formatDate';
 import { EntryPreview } from './EntryPreview';
 
-/** The second tap of a double tap must not keep or skip the next entry unseen. */
-const DOUBLE_TAP_INTERVAL_MS = 300;
 const CAPTION_HEIGHT = 96;
 const TALL_SCREEN_HEIGHT = 700;
 
@@ -62,11 +61,6 @@ export function ReviewEntry({
   const [contentHeight, setContentHeight] = useState(0);
   const isKeyboardVisible = useIsKeyboardVisible();
   const restingLineCount = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT ? 3 : 2;
-  const [acceptsDecision, setAcceptsDecision] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setAcceptsDecision(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   async function keepEntry(): Promise<void> {
     if ((await editor.submitText()) === null) session.recordChange(await moveToLibrary(itemIds));
@@ -97,12 +91,12 @@ export function ReviewEntry({
         )}
         <TagEditor editor={editor} lineCount={isKeyboardVisible ? 1 : restingLineCount} hasFixedHeight />
       </Column>
-      <Column pointerEvents={acceptsDecision ? 'auto' : 'none'}>
+      <DoubleTapGuard>
         <BottomBar>
           <Button label="Skip" tone="input" style={FLEX_FILL} onPress={() => session.skipEntry(id)} />
           <Button label="Keep" icon="checkmark" tone="confirm" style={{ flex: 2 }} onPress={keepEntry} />
         </BottomBar>
-      </Column>
+      </DoubleTapGuard>
     </>
   );
 }

@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
             icon="globe-outline"
             iconFill="neutral"
             label="Read saved links"
-            description="Visits each link once, for its title and text"
+            description="Fetches each page’s title and text"
             isOn={fetchPageTitles}
             onChange={setFetchPageTitles}
           />
