@@ -49,10 +49,10 @@ function defineCommand<Shape extends z.ZodRawShape>(
   };
 }
 
-/** An unknown name gives an id that no tag has. */
+/** Unknown names are left out. */
 async function findTagIds(context: CoreContext, names: readonly string[]): Promise<string[]> {
   const tags = names.length > 0 ? await listTags(context) : [];
-  return names.map((name) => tags.find((tag) => tag.name === normalizeTagName(name))?.id ?? name);
+  return names.flatMap((name) => tags.find((tag) => tag.name === normalizeTagName(name))?.id ?? []);
 }
 
 function createCommands(context: CoreContext, network: FakeNetwork): Record<string, Command> {
@@ -102,6 +102,7 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
       },
       async ({ query, tags, sort, includeQueue }) => {
         const tagIds = await findTagIds(context, tags);
+        if (tagIds.length < tags.length) return { rows: [], elapsedMs: 0 };
         const scope = includeQueue ? 'all' : 'library';
         const startTime = performance.now();
         const { entries } = await listEntries(

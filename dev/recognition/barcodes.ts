@@ -14,8 +14,6 @@ const FORMATS: Partial<Record<ReadResult['format'], BarcodeFormat>> = {
   EAN13: 'ean13',
   ISBN: 'ean13',
   EAN8: 'ean8',
-  UPCA: 'upc_a',
-  UPCE: 'upc_e',
   Code128: 'code128',
   Code39: 'code39',
   Code39Std: 'code39',
@@ -27,16 +25,17 @@ const FORMATS: Partial<Record<ReadResult['format'], BarcodeFormat>> = {
 };
 
 /** zxing reports UPC symbols as 13 digits; phones report the digits that are printed. */
-function getPayload({ format, text, extra }: ReadResult): string {
-  if (format === 'UPCE') return /"UPCE":"(\d{8})"/.exec(extra)?.[1] ?? text;
-  return format === 'UPCA' ? text.slice(-12) : text;
+function getContent({ format, text, extra }: ReadResult): Pick<Barcode, 'format' | 'payload'> {
+  if (format === 'UPCE') return { format: 'upc_e', payload: /"UPCE":"(\d{8})"/.exec(extra)?.[1] ?? text };
+  if (format === 'UPCA' || (format === 'EAN13' && text.startsWith('0')))
+    return { format: 'upc_a', payload: text.slice(-12) };
+  return { format: FORMATS[format] ?? 'other', payload: text };
 }
 
 export function convertReadResult(result: ReadResult): Barcode {
   const isUtf8 = new TextEncoder().encode(result.text).join() === result.bytes.join();
   return {
-    format: FORMATS[result.format] ?? 'other',
-    payload: getPayload(result),
+    ...getContent(result),
     isLossless: isUtf8 && result.contentType !== 'GS1' && result.sequenceSize < 0 && !result.readerInit,
   };
 }

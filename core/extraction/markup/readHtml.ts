@@ -29,7 +29,7 @@ function getDescription({ name, property, content }: Attributes): string | undef
 
 interface HtmlOptions {
   language?: 'html' | 'xhtml';
-  /** Receives the first title element, unless the document ends inside it. Titles are not part of the text. */
+  /** Receives the first title that is complete and not blank. Titles are not part of the text. */
   onTitle?: (title: string) => void;
 }
 
@@ -59,7 +59,7 @@ export function readHtml(
     },
     onClose(name, isImplied) {
       if (name === 'title') {
-        if (++titleCount === 1 && !isImplied) onTitle?.(openTitle ?? '');
+        if (openTitle?.trim() && !isImplied && ++titleCount === 1) onTitle?.(openTitle.trim());
         openTitle = null;
       }
       isAfterLink ||= name === 'a';
