@@ -53,7 +53,8 @@ test.each(['qr', 'aztec', 'pdf417', 'data_matrix'])('%s round-trips arbitrary te
   const payloads = ['binary-ascii', 'grapheme'].flatMap((unit) =>
     fc.sample(fc.string({ unit, minLength: 4, maxLength: 120, size: 'max' }), { seed: 4471, numRuns: 8 }),
   );
-  for (const payload of payloads) {
+  for (const text of payloads) {
+    const payload = format === 'pdf417' ? text.replaceAll('\0', '') : text;
     const barcode = { format, payload, isLossless: true };
     expect(await decodeDrawing(barcode)).toEqual([barcode]);
   }
@@ -64,6 +65,7 @@ test.each([
   ['an unknown format', { format: 'other', payload: '4471' }],
   ['an empty payload', { format: 'qr', payload: '' }],
   ['a payload past the capacity', { format: 'qr', payload: 'x'.repeat(3000) }],
+  ['NUL in PDF417', { format: 'pdf417', payload: 'Ticket\0Seat' }],
   ['a wrong check digit', { format: 'ean13', payload: '4006381333932' }],
   ['a missing check digit', { format: 'ean13', payload: '400638133393' }],
   ['an odd number of ITF digits', { format: 'itf', payload: '44712' }],

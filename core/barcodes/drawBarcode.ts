@@ -37,13 +37,14 @@ interface Symbology {
 const ASCII_PATTERN = /^[\0-\x7f]+$/;
 const ANY_TEXT_PATTERN = /[^]/;
 const LINEAR = { paddingwidth: 12, paddingheight: 6 };
-const MATRIX = { padding: 8 };
+const MATRIX = { paddingwidth: 8, paddingheight: 8 };
 
 const SYMBOLOGIES: Record<Exclude<BarcodeFormat, 'other'>, Symbology> = {
   qr: { encode: qrcode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
   aztec: { encode: azteccode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
   data_matrix: { encode: datamatrix, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  pdf417: { encode: pdf417, payloadPattern: ANY_TEXT_PATTERN, options: { padding: 6 } },
+  // This encoder writes NUL as another character.
+  pdf417: { encode: pdf417, payloadPattern: /^[^\0]+$/, options: MATRIX },
   ean13: { encode: ean13, payloadPattern: /^\d{13}$/, options: LINEAR },
   ean8: { encode: ean8, payloadPattern: /^\d{8}$/, options: LINEAR },
   upc_a: { encode: upca, payloadPattern: /^\d{12}$/, options: LINEAR },

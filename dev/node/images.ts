@@ -22,13 +22,16 @@ function openImage(uri: string): Sharp {
   return sharp(fileURLToPath(uri), { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
 }
 
-function startOcrWorker(): Promise<Worker> {
-  return createWorker('eng', OEM.LSTM_ONLY, {
+async function startOcrWorker(): Promise<Worker> {
+  const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     langPath: join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int'),
     cacheMethod: 'none',
     // Without a handler, a rejected job is also thrown as an uncaught exception.
     errorHandler: () => undefined,
   });
+  // Tesseract warns about every image without a resolution.
+  await worker.setParameters({ debug_file: '/dev/null' });
+  return worker;
 }
 
 function stopOcrWorker(): void {
