@@ -106,6 +106,10 @@ function createUnambiguousDate(time: number): DateCandidates {
 }
 
 export function parseDate(dateText: string): DateCandidates {
+  // Fast path for the output of toISOString, which Raindrop writes. The round trip rejects an impossible day.
+  if (dateText.endsWith('Z') && new Date(dateText).toJSON() === dateText) {
+    return createUnambiguousDate(Date.parse(dateText));
+  }
   const text = dateText
     .normalize('NFKC')
     .toLowerCase()
