@@ -89,9 +89,9 @@ body,
 .dev-handle {
   position: fixed;
   top: 0;
-  left: calc(50% - 32px);
-  width: 64px;
-  height: 8px;
+  left: calc(50% - 40px);
+  width: 80px;
+  height: 6px;
   padding: 0;
   border: 0;
   border-radius: 0 0 8px 8px;

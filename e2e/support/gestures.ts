@@ -2,6 +2,8 @@
 import type { Locator } from '@playwright/test';
 
 const SWIPE_STEP_COUNT = 12;
+/** A release at speed starts a fling, during which Chromium discards the next tap. */
+const SWIPE_HOLD_DURATION_MS = 150;
 const LONG_PRESS_DURATION_MS = 900;
 
 /** Touches `target` at the first fraction of its width, moves through the others, holds, and releases. */
@@ -32,6 +34,7 @@ export function swipeRow(row: Locator, direction: 'left' | 'right', distance = 0
   return dispatchTouchPath(
     row,
     direction === 'right' ? fractions : fractions.map((fraction) => 1 - fraction),
+    SWIPE_HOLD_DURATION_MS,
   );
 }
 
