@@ -38,13 +38,13 @@ export function AiSection(): ReactElement | null {
       footer={
         isOn
           ? `For each new item, ${describeRecipient(settings)} gets its title, the first 2,000 characters of its text and your tag names, but never an image, a file or a note.`
-          : 'Optional, with your own API key. While it’s off, nothing is sent.'
+          : 'Optional, with your own API key. While it’s off, nothing goes to an AI provider.'
       }
     >
       <ActionRow
         icon="sparkles-outline"
         label="AI provider"
-        description={provider === 'custom' ? 'OpenAI-compatible server' : 'Suggests tags'}
+        description={provider === 'custom' ? 'OpenAI-compatible' : 'Suggests tags'}
         trailing={
           <Row gap={4}>
             <Text color="$secondaryText">{PROVIDER_LABELS[provider]}</Text>

@@ -44,7 +44,7 @@ export function ProviderForm({ settings }: { settings: AiSettings }): ReactEleme
         )}
         <TextField
           label="API key"
-          placeholder={hasStoredKey ? '•••••••• Saved on this phone' : 'Paste your key'}
+          placeholder={hasStoredKey ? '•••••••••••• (saved)' : 'Paste your key'}
           secureTextEntry
           autoComplete="off"
           enterKeyHint="done"
