@@ -1,6 +1,5 @@
 import { createFakeAi, FAKE_AI_KEY, readAiInput } from '../../dev/fakeAi';
 import { createFakeNetwork } from '../../dev/fakeNetwork';
-import { createAnswer } from '../../tests/ai/aiTestCore';
 import { createAiClient } from './aiClient';
 import { ANSWER_SCHEMA, INSTRUCTIONS } from './prompt';
 import { DEFAULT_MODELS } from './providers';

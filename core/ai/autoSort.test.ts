@@ -169,3 +169,13 @@ test('sends nothing while offline, with a rejected key or with AI off', async ()
   expect(await sortQueue()).toMatchObject({ failure: { outcome: 'not_configured' } });
   expect(core.listSentTitles()).toEqual(['A']);
 });
+
+test('an offline run leaves a new capture scheduled', async () => {
+  await core.enableAi();
+  core.network.setOnline(false);
+  await core.captureText('Hotel');
+  await sortQueue();
+  core.network.setOnline(true);
+  await core.runJobs();
+  expect(core.listSentTitles()).toEqual(['Hotel']);
+});

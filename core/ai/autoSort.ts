@@ -73,7 +73,9 @@ async function suggestAndSortItem(
   itemId: string,
   options: AutoSortOptions,
 ): Promise<MoveResult | AiFailure | null> {
-  const { database } = context;
+  const { database, services } = context;
+  // Checked first, so that a capture keeps its job for the next connection.
+  if (!(await services.network.isOnline())) return AI_FAILURES.offline;
   const request = await database.runWrite(async (sql) => {
     // A new capture has a job of its own. Either it has answered since the plan, or this run replaces it.
     const [rowId] = await findQueuedRowIds(sql, [itemId], `NOT ${HAS_ANSWER_SQL}`);
