@@ -4,15 +4,21 @@ import { once } from 'node:events';
 import { dirname } from 'node:path';
 import { buildVendorFiles } from './buildVendorFiles';
 
-// Headless mode skips the download of the native debugger and the Bonjour announcement.
-const OFFLINE_VARIABLES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const EXPO_VARIABLES = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // The root tsconfig.json covers dev/.
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // Skips the download of the native debugger and the Bonjour announcement.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 /** Builds the vendor files first. Rejects when the command exits with a non-zero code. */
 export async function runExpo(cliArguments: string[], variables: Record<string, string> = {}): Promise<void> {
   await buildVendorFiles();
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: dirname(__dirname),
-    env: { ...process.env, ...OFFLINE_VARIABLES, ...variables },
+    env: { ...process.env, ...EXPO_VARIABLES, ...variables },
     stdio: 'inherit',
   });
   const forwardSignal = (signal: NodeJS.Signals): boolean => child.kill(signal);
