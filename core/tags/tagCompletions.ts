@@ -3,8 +3,7 @@ import type { CoreContext } from '../context';
 import type { SqlParameter, SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
 import type { Tag } from '../models';
-import { ITEM_HEADER_SQL } from '../search/searchIndex';
-import { addIndexTerms, getQueryTerms } from '../text/terms';
+import { getQueryTerms } from '../text/terms';
 import { parseWebUrl } from '../text/urls';
 import { TAG_COLUMNS_SQL } from './tagRows';
 
@@ -25,8 +24,7 @@ const RELATED_ITEM_COUNT = 200;
 type TagRow = Tag & { rowId: number; itemCount: number };
 
 interface SampleItem {
-  header: string;
-  terms: string | null;
+  terms: string;
   uri: string;
   sourceApp: string | null;
 }
@@ -91,8 +89,7 @@ async function scoreRelatedTags(
 }
 
 function createTextMatcher(samples: readonly SampleItem[]): (tagName: string) => boolean {
-  const itemTerms = new Set(samples.flatMap(({ terms }) => terms?.split(' ') ?? []));
-  for (const { header } of samples) addIndexTerms(itemTerms, header);
+  const itemTerms = new Set(samples.flatMap(({ terms }) => terms.split(' ')));
   // Tags are often the plural of a word in the text, or the reverse.
   const hasTerm = (term: string): boolean =>
     itemTerms.has(term) ||
@@ -118,8 +115,10 @@ export function listTagCompletions(
     );
     if (tags.length === 0) return [];
     const samples = await sql.queryRows<SampleItem>(
-      `SELECT ${ITEM_HEADER_SQL} AS header, substr(terms, 1, ${SAMPLE_TERMS_LENGTH}) AS terms, uri, source_app AS sourceApp
-       FROM item LEFT JOIN item_text ON item_id = id WHERE id IN (SELECT value FROM json_each(?))`,
+      `SELECT lower(concat_ws(' ', item_header.terms, substr(item_text.terms, 1, ${SAMPLE_TERMS_LENGTH}))) AS terms,
+         uri, source_app AS sourceApp
+       FROM item JOIN item_header ON item_header.item_id = id LEFT JOIN item_text ON item_text.item_id = id
+       WHERE id IN (SELECT value FROM json_each(?))`,
       itemRowIds.slice(0, SAMPLE_ITEM_COUNT),
     );
     const chosenTags = tags.filter(({ itemCount }) => itemCount > 0);
