@@ -1,13 +1,11 @@
 // AI tagging through the screens, with the real adapters and the fake provider.
 import type { Page } from '@playwright/test';
 import { FAKE_AI_KEY } from '../dev/fakeAi';
-import { createPdfFile, expect, test } from './support';
+import { createPdfFile, expect, getButton, openTab, test } from './support';
 
 const BACKLOG = [{ text: 'Hotel in Porto' }, { text: 'Sourdough recipe' }, { text: 'Unclear thought' }];
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getAutoSortSwitch = (page: Page) => page.getByRole('switch', { name: 'Auto-sort new items' });
-const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
 async function selectProvider(page: Page, name: string) {
   await openTab(page, 'Settings');
