@@ -14,6 +14,8 @@ export interface SqlSession {
   queryColumn<Value extends SqlValue>(statement: string, ...parameters: SqlParameter[]): Promise<Value[]>;
   /** The first column of the first row; 0 for NULL or no row. */
   queryNumber(statement: string, ...parameters: SqlParameter[]): Promise<number>;
+  /** Parses the JSON text in the first column of the first row, which must exist. */
+  queryJson<Value>(statement: string, ...parameters: SqlParameter[]): Promise<Value>;
   runStatement(statement: string, ...parameters: SqlParameter[]): Promise<void>;
 }
 
@@ -33,6 +35,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -16000;
 `;
 
 async function openMigratedConnection(sqlite: SqliteService): Promise<SqlConnection> {
@@ -65,6 +68,8 @@ function createSession(getConnection: () => SqlConnection): SqlSession {
       (await queryRows<Row>(statement, ...parameters))[0],
     queryNumber: async (statement, ...parameters) =>
       (await queryColumn<number>(statement, ...parameters))[0] ?? 0,
+    queryJson: async <Value>(statement: string, ...parameters: SqlParameter[]) =>
+      JSON.parse(String((await queryColumn(statement, ...parameters))[0])) as Value,
     runStatement: async (statement, ...parameters) => void (await queryRows(statement, ...parameters)),
   };
 }

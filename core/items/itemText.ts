@@ -1,8 +1,8 @@
 // An item's long text and barcodes, stored apart from its row.
 import type { SqlSession } from '../db/database';
 import type { Barcode } from '../models';
-import { getDocumentTerms } from '../search/documentTerms';
-import { addVocabulary } from '../search/searchIndex';
+import { formatTermList, getDocumentTerms } from '../search/documentTerms';
+import { addVocabulary } from '../search/vocabulary';
 import { sanitizeText } from '../text/limits';
 
 export interface ItemText {
@@ -36,7 +36,7 @@ export async function writeItemTexts(
       rowId,
       text.barcodes,
       text.body,
-      text.terms.join(' '),
+      formatTermList(text.terms),
     );
   }
   await addVocabulary(

@@ -1,61 +1,45 @@
 // Reads items with their tags and pending suggestions.
-import { groupByKey } from '../collections';
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
 import { getFirstPageUri, getStoredFileUri } from '../files/locations';
-import { hasStoredFile, type Item, type ItemDetail, type ItemTag, type TagSuggestion } from '../models';
-import { TAG_COLUMNS_SQL } from '../tags/tagRows';
+import { hasStoredFile, type Item, type ItemDetail } from '../models';
 import { readItemText } from './itemText';
 
-type ItemRow = Omit<Item, 'tags' | 'suggestions' | 'hasThumbnail'> & { rowId: number; hasThumbnail: number };
+/** The arguments of `json_object` for a Tag. */
+export const TAG_FIELDS_SQL = `'id', tag.uuid, 'name', tag.name, 'color', tag.color, 'createdAt', tag.created_at`;
 
-// Of the items with one content key, the oldest in the library is the original; failing that, the oldest.
+/**
+ * Of the items with one content key, the oldest in the library is the original; failing that, the oldest.
+ * "library" sorts before "queued", so the original is the first entry of item_by_content.
+ */
+export const DUPLICATE_OF_SQL = `nullif((
+  SELECT uuid FROM item AS original WHERE original.content_key = item.content_key
+  ORDER BY original.status, original.id LIMIT 1
+), item.uuid)`;
+
+// One JSON text crosses the native bridge faster than rows of many columns.
 const SELECT_ITEMS_SQL = `
-  SELECT item.id AS rowId, item.uuid AS id, kind, item.title, source_app AS sourceApp, uri, mime_type AS mimeType,
-    size_bytes AS sizeBytes, note, extraction_state AS extractionState, extraction_reason AS extractionReason,
-    item.status, bundle.uuid AS bundleId, bundle.title AS bundleTitle, item.created_at AS createdAt,
-    reviewed_at AS reviewedAt, has_thumbnail AS hasThumbnail,
-    nullif((SELECT uuid FROM item AS original WHERE original.content_key = item.content_key
-      ORDER BY original.status = 'queued', original.id LIMIT 1), item.uuid) AS duplicateOfId
-  FROM json_each(?) CROSS JOIN item ON item.id = value LEFT JOIN bundle ON bundle.id = item.bundle_id`;
+  SELECT json_group_array(json_array(item.id, json_object(
+    'id', item.uuid, 'kind', kind, 'title', item.title, 'sourceApp', source_app, 'uri', uri, 'mimeType', mime_type,
+    'sizeBytes', size_bytes, 'note', note, 'extractionState', extraction_state, 'extractionReason', extraction_reason,
+    'status', item.status, 'bundleId', bundle.uuid, 'bundleTitle', bundle.title, 'createdAt', item.created_at,
+    'reviewedAt', reviewed_at, 'hasThumbnail', json(iif(has_thumbnail, 'true', 'false')),
+    'duplicateOfId', ${DUPLICATE_OF_SQL},
+    'tags', json((
+      SELECT json_group_array(json_object(${TAG_FIELDS_SQL}, 'origin', origin) ORDER BY tag.name)
+      FROM item_tag CROSS JOIN tag ON tag.id = tag_id WHERE item_id = item.id
+    )),
+    'suggestions', json((
+      SELECT json_group_array(json_object('name', name, 'confidence', confidence) ORDER BY confidence DESC, name)
+      FROM tag_suggestion WHERE item_id = item.id AND is_pending
+    ))
+  ))) FROM json_each(?) CROSS JOIN item ON item.id = value LEFT JOIN bundle ON bundle.id = item.bundle_id`;
 
 /** Keyed by row id, in the order of `itemRowIds`. */
 export async function readItems(sql: SqlSession, itemRowIds: readonly number[]): Promise<Map<number, Item>> {
   if (itemRowIds.length === 0) return new Map();
-  const rows = await sql.queryRows<ItemRow>(SELECT_ITEMS_SQL, itemRowIds);
-  const tagRows = await sql.queryRows<ItemTag & { rowId: number }>(
-    `SELECT item_id AS rowId, ${TAG_COLUMNS_SQL}, origin
-     FROM json_each(?) CROSS JOIN item_tag ON item_id = value CROSS JOIN tag ON tag.id = tag_id ORDER BY name`,
-    itemRowIds,
-  );
-  const suggestionRows = await sql.queryRows<TagSuggestion & { rowId: number }>(
-    `SELECT item_id AS rowId, name, confidence
-     FROM json_each(?) CROSS JOIN tag_suggestion ON item_id = value WHERE is_pending ORDER BY confidence DESC, name`,
-    itemRowIds,
-  );
-  const tagsByRowId = groupByKey(tagRows, ({ rowId }) => rowId);
-  const suggestionsByRowId = groupByKey(suggestionRows, ({ rowId }) => rowId);
-  return new Map(
-    rows.map(({ rowId, ...row }) => [
-      rowId,
-      {
-        ...row,
-        hasThumbnail: row.hasThumbnail === 1,
-        tags: (tagsByRowId.get(rowId) ?? []).map(({ id, name, color, createdAt, origin }) => ({
-          id,
-          name,
-          color,
-          createdAt,
-          origin,
-        })),
-        suggestions: (suggestionsByRowId.get(rowId) ?? []).map(({ name, confidence }) => ({
-          name,
-          confidence,
-        })),
-      },
-    ]),
-  );
+  return new Map(await sql.queryJson<[number, Item][]>(SELECT_ITEMS_SQL, itemRowIds));
 }
 
 export async function findItem(

@@ -1,6 +1,7 @@
 // The term list of a long text: distinct terms in order of first occurrence, with position markers between them.
 // The markers let SQL cut a snippet without folding the text. The FTS5 tokenizer skips them as punctuation.
 import { createYieldPoint } from '../scheduling';
+import type { HighlightTerm } from '../text/highlight';
 import { countCodePoints } from '../text/limits';
 import { getChunkTerms, UNSPACED_RUN_PATTERN } from '../text/terms';
 
@@ -22,7 +23,7 @@ export function isPositionMarker(term: string): boolean {
   return term.startsWith(POSITION_MARKER);
 }
 
-/** Tokenizes text of any length without blocking the thread. A list that is not empty starts with a marker. */
+/** Tokenizes text of any length without blocking the thread. */
 export async function getDocumentTerms(text: string): Promise<string[]> {
   const yieldIfDue = createYieldPoint();
   const termList: string[] = [];
@@ -53,8 +54,28 @@ export async function getDocumentTerms(text: string): Promise<string[]> {
   return termList;
 }
 
-/** The code point offset in the text for the term at `indexSql`, a character index into `termListSql`. */
-export function getTermOffsetSql(termListSql: string, indexSql: string): string {
-  const otherLengthSql = `length(replace(substr(${termListSql}, 1, ${indexSql}), '${POSITION_MARKER}', ''))`;
-  return `(${indexSql} - ${otherLengthSql} - 1) * ${MARKER_INTERVAL}`;
+/** In a stored list an ASCII initial is a capital, which a scan skips to faster than to a space. FTS5 folds it. */
+function capitalizeTerm(term: string): string {
+  return term >= 'a' && term < '{' ? term.charAt(0).toUpperCase() + term.slice(1) : term;
+}
+
+/** The stored form of a term list. SQL's `lower` restores the terms. */
+export function formatTermList(terms: readonly string[]): string {
+  return ` ${terms.map(capitalizeTerm).join(' ')}`;
+}
+
+/** The text that a stored list contains if it has a match. A substring is never at the start of a term. */
+export function formatTermPattern({ term, isSubstring }: HighlightTerm): string {
+  if (isSubstring) return term;
+  const capitalizedTerm = capitalizeTerm(term);
+  return capitalizedTerm === term ? ` ${term}` : capitalizedTerm;
+}
+
+/** Selects `termOffset`, in code points, for the first match of a pattern in the column `terms`; or no row. */
+export function getTermOffsetSql(patternSql: string): string {
+  // Lengths and positions in a BLOB need no UTF-8 scan. OFFSET keeps SQLite from evaluating `head` per use.
+  return `SELECT (length(head) - octet_length(replace(head, '${POSITION_MARKER}', '')) - 1) * ${MARKER_INTERVAL} AS termOffset
+    FROM (
+      SELECT substr(CAST(terms AS BLOB), 1, instr(CAST(terms AS BLOB), CAST(${patternSql} AS BLOB))) AS head LIMIT 1 OFFSET 0
+    ) WHERE length(head)`;
 }

@@ -5,10 +5,10 @@ import { prepareItemText, readItemText, writeItemTexts } from '../items/itemText
 import { createYieldPoint } from '../scheduling';
 import { NORMALIZER_VERSION } from '../text/terms';
 import { formatTagTerms } from '../tags/tagRows';
-import { indexItemText, IS_TERM_INDEXED_SQL, scheduleIndexCompaction } from './searchIndex';
+import { indexItemText, scheduleIndexCompaction } from './searchIndex';
+import { pruneVocabulary } from './vocabulary';
 
 const MERGE_PAGE_COUNT = 200;
-const VOCABULARY_BATCH_SIZE = 1000;
 
 /** Returns false when nothing was left to merge, which FTS5 signals by changing fewer than two rows. */
 async function mergeSegments(sql: SqlSession, table: string, isFirstStep: boolean): Promise<boolean> {
@@ -17,21 +17,6 @@ async function mergeSegments(sql: SqlSession, table: string, isFirstStep: boolea
   const pageCount = isFirstStep ? -MERGE_PAGE_COUNT : MERGE_PAGE_COUNT;
   await sql.runStatement(`INSERT INTO ${table} (${table}, rank) VALUES ('merge', ${pageCount})`);
   return (await sql.queryNumber('SELECT total_changes()')) - changeCount >= 2;
-}
-
-/** Returns the last term that it checked, or undefined at the end of the vocabulary. */
-async function pruneVocabulary(sql: SqlSession, afterTerm: string): Promise<string | undefined> {
-  const [lastTerm] = await sql.queryColumn<string | null>(
-    `SELECT max(term) FROM (SELECT term FROM term WHERE term > ? LIMIT ${VOCABULARY_BATCH_SIZE})`,
-    afterTerm,
-  );
-  if (!lastTerm) return undefined;
-  await sql.runStatement(
-    `DELETE FROM term WHERE term > ? AND term <= ? AND NOT ${IS_TERM_INDEXED_SQL}`,
-    afterTerm,
-    lastTerm,
-  );
-  return lastTerm;
 }
 
 /** Removes deleted text from the index pages, the vocabulary and the write-ahead log. */

@@ -1,17 +1,15 @@
 // The rows of the Workspace and the Queue. Without query text a bundle is one row; with it, each matching
 // member is.
-import { readBundles } from '../bundles/readBundles';
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
-import { readItems } from '../items/readItems';
 import type { Entry, EntryFilter, EntryReference, SortOrder } from '../models';
 import type { HighlightTerm } from '../text/highlight';
-import { resolveFilter, type ResolvedFilter } from './matchQuery';
+import { resolveFilter, type ResolvedFilter } from './conditions';
+import { type EntryKey, readEntries } from './readEntries';
 import { type MatchRow, scanMatches } from './scanMatches';
-import { readSnippets } from './snippets';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 export interface EntryCursor {
   lastMatch: MatchRow;
@@ -29,9 +27,6 @@ export interface EntryPage {
   terms: SearchTerm[];
   nextCursor: EntryCursor | null;
 }
-
-/** A row to show: the bundle when `bundleRowId` is set, otherwise the item. */
-type EntryKey = Pick<MatchRow, 'rowId' | 'bundleRowId'>;
 
 async function scanEntryKeys(
   sql: SqlSession,
@@ -59,30 +54,6 @@ async function scanEntryKeys(
     }
     if (matches.length < scanCount) return { keys, nextCursor: null };
   }
-}
-
-async function readEntries(
-  sql: SqlSession,
-  keys: readonly EntryKey[],
-  terms: readonly HighlightTerm[],
-): Promise<Entry[]> {
-  const items = await readItems(
-    sql,
-    keys.flatMap(({ rowId, bundleRowId }) => (bundleRowId === null ? rowId : [])),
-  );
-  const bundles = await readBundles(
-    sql,
-    keys.flatMap(({ bundleRowId }) => bundleRowId ?? []),
-  );
-  const snippets = await readSnippets(sql, items, terms);
-  return keys.flatMap(({ rowId, bundleRowId }): Entry[] => {
-    const bundle = bundleRowId === null ? undefined : bundles.get(bundleRowId);
-    if (bundle) return [{ type: 'bundle', id: bundle.id, itemIds: bundle.memberIds, bundle }];
-    const item = items.get(rowId);
-    return item
-      ? [{ type: 'item', id: item.id, itemIds: [item.id], item, snippet: snippets.get(rowId) ?? null }]
-      : [];
-  });
 }
 
 export function listEntries(
@@ -114,7 +85,7 @@ export function listEntryReferences(
     const { keys } = await scanEntryKeys(sql, await resolveFilter(sql, filter), sortOrder, null, 2 ** 31);
     const rows = await sql.queryRows<{ id: string; memberIds: string | null }>(
       `SELECT coalesce(bundle.uuid, item.uuid) AS id,
-         (SELECT group_concat(uuid) FROM item AS member WHERE member.bundle_id = bundle.id) AS memberIds
+         (SELECT group_concat(uuid ORDER BY member.id) FROM item AS member WHERE member.bundle_id = bundle.id) AS memberIds
        FROM json_each(?) CROSS JOIN item ON item.id = value ->> 0 LEFT JOIN bundle ON bundle.id = value ->> 1
        ORDER BY key`,
       keys.map(({ rowId, bundleRowId }) => [rowId, bundleRowId]),

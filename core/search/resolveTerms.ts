@@ -4,92 +4,72 @@ import { LIMITS } from '../models';
 import type { HighlightTerm } from '../text/highlight';
 import { truncateText } from '../text/limits';
 import { getQueryTerms, UNSPACED_RUN_PATTERN } from '../text/terms';
-import { matchWithinOneEdit } from './editDistance';
-import { IS_TERM_INDEXED_SQL } from './searchIndex';
+import { correctTypo } from './correctTypo';
+import { getPrefixRangeSql, IS_TAG_USED_SQL, IS_TERM_INDEXED_SQL } from './vocabulary';
 
 /** `term` differs from `typedTerm` when a typo was corrected. */
 export interface ResolvedTerm extends HighlightTerm {
   typedTerm: string;
   /** The tags whose names match. */
   tagRowIds: number[];
-  /** For a substring, the index terms that contain it. */
-  containingTerms: string[];
+  /** Every term of the vocabulary that matches, or null for a prefix that has many. */
+  expansion: string[] | null;
 }
 
 const MIN_SUBSTRING_LENGTH = 3;
-const MIN_TYPO_LENGTH = 4;
-const IS_TAG_USED_SQL = 'EXISTS (SELECT 1 FROM item_tag WHERE tag_id = tag.id)';
+export const MAX_EXPANSION_SIZE = 40;
 
-function findTagRowIds(sql: SqlSession, termsSubstring: string): Promise<number[]> {
-  return sql.queryColumn(`SELECT id FROM tag WHERE instr(terms, ?) AND ${IS_TAG_USED_SQL}`, termsSubstring);
-}
+const getTagRowIdsSql = (patternSql: string): string =>
+  `json((SELECT json_group_array(tag.id) FROM tag WHERE instr(terms, ${patternSql}) AND ${IS_TAG_USED_SQL}))`;
 
-async function resolvePrefix(sql: SqlSession, typedTerm: string, term: string): Promise<ResolvedTerm> {
-  return {
-    typedTerm,
-    term,
-    isSubstring: false,
-    tagRowIds: await findTagRowIds(sql, ` ${term}`),
-    containingTerms: [],
-  };
-}
-
-async function isPrefixIndexed(sql: SqlSession, prefix: string): Promise<boolean> {
-  const statement = `SELECT 1 FROM term WHERE term >= ?1 AND term < ?1 || char(1114111) AND ${IS_TERM_INDEXED_SQL} LIMIT 1`;
-  return (await sql.queryNumber(statement, prefix)) === 1;
+async function resolvePrefixes(
+  sql: SqlSession,
+  terms: readonly string[],
+): Promise<{ prefix: ResolvedTerm; hasMatches: boolean }[]> {
+  if (terms.length === 0) return [];
+  const rows = await sql.queryJson<[term: string, tagRowIds: number[], expansion: string[], isIndexed: number][]>(
+    `WITH typed AS MATERIALIZED (SELECT value AS prefix, ' ' || value AS pattern FROM json_each(?))
+     SELECT json_group_array(json_array(prefix, ${getTagRowIdsSql('pattern')},
+       json((SELECT json_group_array(term) FROM (
+         SELECT term FROM term WHERE ${getPrefixRangeSql('prefix')} LIMIT ${MAX_EXPANSION_SIZE + 1}
+       ))),
+       EXISTS (SELECT 1 FROM term WHERE ${getPrefixRangeSql('prefix')} AND ${IS_TERM_INDEXED_SQL})
+     )) FROM typed`,
+    terms,
+  );
+  return rows.map(([term, tagRowIds, expansion, isIndexed]) => ({
+    prefix: { typedTerm: term, term, isSubstring: false, tagRowIds, expansion: expansion.length <= MAX_EXPANSION_SIZE ? expansion : null },
+    hasMatches: isIndexed === 1 || tagRowIds.length > 0,
+  }));
 }
 
 async function resolveSubstring(sql: SqlSession, term: string): Promise<ResolvedTerm | null> {
   if (term.length < MIN_SUBSTRING_LENGTH) return null;
-  const tagRowIds = await findTagRowIds(sql, term);
-  const containingTerms = await sql.queryColumn<string>(
-    `SELECT term FROM term WHERE instr(term, ?) AND ${IS_TERM_INDEXED_SQL}`,
+  const [tagRowIds, expansion] = await sql.queryJson<[number[], string[]]>(
+    `SELECT json_array(${getTagRowIdsSql('?1')}, json_group_array(term))
+     FROM term WHERE instr(term, ?1) AND ${IS_TERM_INDEXED_SQL}`,
     term,
   );
-  if (tagRowIds.length + containingTerms.length === 0) return null;
-  return { typedTerm: term, term, isSubstring: true, tagRowIds, containingTerms };
+  if (tagRowIds.length + expansion.length === 0) return null;
+  return { typedTerm: term, term, isSubstring: true, tagRowIds, expansion };
 }
 
 async function resolveTypo(sql: SqlSession, typedTerm: string): Promise<ResolvedTerm | null> {
-  // A number that is one digit off is another number, not a misspelling.
-  if (typedTerm.length < MIN_TYPO_LENGTH || !/^[\p{L}\p{M}]+$/u.test(typedTerm)) return null;
-  // One edit leaves the letters before the middle one intact, or those after it.
-  const letters = [...typedTerm];
-  const middleIndex = Math.floor((letters.length - 1) / 2);
-  const indexTerms = await sql.queryColumn<string>(
-    `SELECT term FROM term WHERE (term >= ?1 AND term < ?1 || char(1114111)) OR instr(substr(term, length(?1) + 1), ?2) BETWEEN 1 AND 3`,
-    letters.slice(0, middleIndex).join(''),
-    letters.slice(middleIndex + 1).join(''),
-  );
-  const tagTerms = (await sql.queryColumn<string>(`SELECT terms FROM tag WHERE ${IS_TAG_USED_SQL}`))
-    .join('')
-    .split(' ');
-  const candidates = [...indexTerms, ...tagTerms]
-    .map((term) => ({ term, match: matchWithinOneEdit(typedTerm, term) }))
-    .filter(({ match }) => match !== null)
-    .map((candidate) => ({ ...candidate, isTagTerm: tagTerms.includes(candidate.term) }));
-  const [correction] = await sql.queryColumn<string>(
-    `SELECT term FROM (SELECT value ->> 'term' AS term, value FROM json_each(?))
-     WHERE value ->> 'isTagTerm' OR ${IS_TERM_INDEXED_SQL}
-     ORDER BY value ->> 'match' = 'word' DESC,
-       (SELECT count(*) FROM text_fts WHERE text_fts MATCH '"' || term || '"') DESC, term
-     LIMIT 1`,
-    candidates,
-  );
-  return correction === undefined ? null : resolvePrefix(sql, typedTerm, correction);
-}
-
-async function resolveTerm(sql: SqlSession, term: string): Promise<ResolvedTerm> {
-  const prefix = await resolvePrefix(sql, term, term);
-  if (prefix.tagRowIds.length > 0 || UNSPACED_RUN_PATTERN.test(term) || (await isPrefixIndexed(sql, term)))
-    return prefix;
-  return (await resolveSubstring(sql, term)) ?? (await resolveTypo(sql, term)) ?? prefix;
+  const correction = await correctTypo(sql, typedTerm);
+  const [resolved] = await resolvePrefixes(sql, correction === null ? [] : [correction]);
+  return resolved ? { ...resolved.prefix, typedTerm } : null;
 }
 
 export async function resolveTerms(sql: SqlSession, queryText: string): Promise<ResolvedTerm[]> {
+  const typedTerms = getQueryTerms(truncateText(queryText, LIMITS.queryLength));
   const resolvedTerms: ResolvedTerm[] = [];
-  for (const term of getQueryTerms(truncateText(queryText, LIMITS.queryLength))) {
-    resolvedTerms.push(await resolveTerm(sql, term));
+  for (const { prefix, hasMatches } of await resolvePrefixes(sql, typedTerms)) {
+    // Bigrams already match inside words.
+    const fallback =
+      hasMatches || UNSPACED_RUN_PATTERN.test(prefix.term)
+        ? null
+        : ((await resolveSubstring(sql, prefix.term)) ?? (await resolveTypo(sql, prefix.term)));
+    resolvedTerms.push(fallback ?? prefix);
   }
   return resolvedTerms;
 }

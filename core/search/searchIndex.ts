@@ -1,18 +1,12 @@
 // Keeps text_fts, tag_fts and the vocabulary equal to the rows. Call these in the transaction that changes them.
 import type { SqlSession } from '../db/database';
 import { decodePercentEscapes, getIndexTerms } from '../text/terms';
-import { isPositionMarker } from './documentTerms';
+import { formatTermList } from './documentTerms';
+import { addVocabulary } from './vocabulary';
 
 /** The short searchable fields of a row of `item`, with the name that the user gave its bundle. */
 export const ITEM_HEADER_SQL = `title || ' ' || note || iif(kind = 'link', ' ' || uri, '') ||
   coalesce((SELECT ' ' || bundle.title FROM bundle WHERE bundle.id = item.bundle_id AND bundle.is_title_edited), '')`;
-
-export function addVocabulary(sql: SqlSession, terms: readonly string[]): Promise<void> {
-  return sql.runStatement(
-    'INSERT OR IGNORE INTO term SELECT value FROM json_each(?)',
-    [...new Set(terms)].filter((term) => !isPositionMarker(term)),
-  );
-}
 
 /** Call after a change to title, note or item_text. */
 export async function indexItemText(sql: SqlSession, itemRowIds: readonly number[]): Promise<void> {
@@ -26,8 +20,8 @@ export async function indexItemText(sql: SqlSession, itemRowIds: readonly number
     terms: getIndexTerms(`${header} ${decodePercentEscapes(header)}`),
   }));
   await sql.runStatement(
-    `INSERT OR REPLACE INTO item_header SELECT value ->> 0, ' ' || (value ->> 1) FROM json_each(?)`,
-    headers.map(({ id, terms }) => [id, terms.join(' ')]),
+    `INSERT OR REPLACE INTO item_header SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
+    headers.map(({ id, terms }) => [id, formatTermList(terms)]),
   );
   await sql.runStatement(
     `INSERT OR REPLACE INTO text_fts (rowid, terms)
@@ -66,6 +60,3 @@ export async function removeFromIndex(sql: SqlSession, itemRowIds: readonly numb
   }
   await scheduleIndexCompaction(sql);
 }
-
-/** True for a row of `term` that some item still has. The vocabulary is pruned only by `compactIndex`. */
-export const IS_TERM_INDEXED_SQL = `EXISTS (SELECT 1 FROM text_fts WHERE text_fts MATCH '"' || term || '"')`;

@@ -1,81 +1,88 @@
 // Shows where an item matched when its title does not tell.
 import type { SqlSession } from '../db/database';
-import { readItemText } from '../items/itemText';
-import type { Item, TextSegment } from '../models';
-import { createYieldPoint } from '../scheduling';
-import { createSnippet, findMatchRanges, type HighlightTerm } from '../text/highlight';
-import { foldText } from '../text/terms';
+import type { Barcode, Item, TextSegment } from '../models';
+import {
+  createMatchFinder,
+  createSnippet,
+  type HighlightTerm,
+  SNIPPET_LEADING_LENGTH,
+  SNIPPET_LENGTH,
+} from '../text/highlight';
+import { decodePercentEscapes } from '../text/terms';
+import { formatTermPattern, getTermOffsetSql, MAX_OFFSET_ERROR } from './documentTerms';
 
-const WINDOW_LEADING_LENGTH = 60;
-const WINDOW_LENGTH = 220;
-const SCAN_BLOCK_LENGTH = 4000;
+// An excerpt can start inside a word. Once that part is removed, a snippet's leading context is still left.
+const EXCERPT_LEADING_LENGTH = 3 * SNIPPET_LEADING_LENGTH;
+const PARTIAL_WORD_PATTERN = new RegExp(`^\\S{0,${SNIPPET_LEADING_LENGTH}}`, 'u');
+const EXCERPT_LENGTH = EXCERPT_LEADING_LENGTH + MAX_OFFSET_ERROR + SNIPPET_LENGTH;
 
-/** For hits that SQL cannot locate, because they differ from the term in more than ASCII letter case. */
-async function scanStoredText(
-  sql: SqlSession,
-  rowId: number,
-  focusTerm: HighlightTerm,
-  terms: readonly HighlightTerm[],
-): Promise<TextSegment[] | null> {
-  const stored = await readItemText(sql, rowId);
-  if (!stored) return null;
-  const text = [...stored.barcodes.map(({ payload }) => payload), stored.body ?? ''].join('\n');
-  const yieldIfDue = createYieldPoint();
-  for (let offset = 0; offset < text.length; offset += SCAN_BLOCK_LENGTH) {
-    const block = text.slice(
-      Math.max(0, offset - WINDOW_LEADING_LENGTH),
-      offset + SCAN_BLOCK_LENGTH + WINDOW_LENGTH,
-    );
-    const snippet = createSnippet(block, focusTerm, terms);
-    if (snippet) return snippet;
-    await yieldIfDue();
-  }
-  return null;
+const SELECT_EXCERPTS_SQL = `
+  SELECT json_group_array(json((
+    SELECT json_object(
+      'requestIndex', key,
+      'isAtStart', termOffset <= ${EXCERPT_LEADING_LENGTH},
+      'text', coalesce(substr(body, max(1, termOffset + 1 - ${EXCERPT_LEADING_LENGTH}), ${EXCERPT_LENGTH}), ''),
+      'barcodes', json(barcodes)
+    ) FROM (${getTermOffsetSql('value ->> 1')} LIMIT 1 OFFSET 0)
+  ))) FROM json_each(?) CROSS JOIN item_text ON item_id = value ->> 0`;
+
+interface Excerpt {
+  requestIndex: number;
+  isAtStart: number;
+  text: string;
+  barcodes: Barcode[];
 }
 
-/** The longest term that the title does not show. */
-function findFocusTerm(item: Item, terms: readonly HighlightTerm[]): HighlightTerm | undefined {
-  return terms.find((term) => findMatchRanges(item.title, [term], 1).length === 0);
+interface ExcerptRequest {
+  rowId: number;
+  focusTerm: HighlightTerm;
 }
 
-/** `itemsByRowId` and the result have the same keys; an item without a snippet is left out. */
+function getHeaderText({ kind, note, uri }: Item): string {
+  return kind === 'link' ? `${note} ${decodePercentEscapes(uri)}` : note;
+}
+
+function getExcerptTexts({ isAtStart, text, barcodes }: Excerpt): string[] {
+  return [isAtStart ? text : text.replace(PARTIAL_WORD_PATTERN, '…'), ...barcodes.map(({ payload }) => payload)];
+}
+
+/**
+ * A snippet is centred on the longest term that the title lacks and that the note, URL, text or a barcode has.
+ * `itemsByRowId` and the result have the same keys; an item without a snippet is left out.
+ */
 export async function readSnippets(
   sql: SqlSession,
   itemsByRowId: ReadonlyMap<number, Item>,
   queryTerms: readonly HighlightTerm[],
 ): Promise<Map<number, TextSegment[]>> {
-  const terms = [...queryTerms].sort((first, second) => second.term.length - first.term.length);
   const snippets = new Map<number, TextSegment[]>();
-  const requests: { rowId: number; item: Item; focusTerm: HighlightTerm }[] = [];
-  for (const [rowId, item] of itemsByRowId) {
-    const focusTerm = findFocusTerm(item, terms);
-    if (!focusTerm) continue;
-    const snippet = createSnippet(
-      item.kind === 'link' ? `${item.note} ${item.uri}` : item.note,
-      focusTerm,
-      terms,
-    );
+  if (queryTerms.length === 0) return snippets;
+  const terms = [...queryTerms].sort((first, second) => second.term.length - first.term.length);
+  const addSnippet = ({ rowId, focusTerm }: ExcerptRequest, text: string): void => {
+    const snippet = text === '' || snippets.has(rowId) ? null : createSnippet(text, focusTerm, terms);
     if (snippet) snippets.set(rowId, snippet);
-    else requests.push({ rowId, item, focusTerm });
-  }
-  if (requests.length === 0) return snippets;
+  };
+  const candidates = [...itemsByRowId].map(([rowId, item]) => {
+    const findTitleMatches = createMatchFinder(item.title);
+    return { rowId, item, focusTerms: terms.filter((term) => findTitleMatches(term, 1).length === 0) };
+  });
 
-  const excerpts = await sql.queryRows<{ requestIndex: number; text: string | null }>(
-    `SELECT key AS requestIndex, substr(body, max(1, coalesce(
-         nullif(instr(lower(body), ' ' || (value ->> 1)), 0), nullif(instr(lower(body), value ->> 1), 0)
-       ) - ${WINDOW_LEADING_LENGTH}), ${WINDOW_LENGTH}) AS text
-     FROM json_each(?) CROSS JOIN item_text ON item_id = value ->> 0`,
-    requests.map(({ rowId, focusTerm }) => [rowId, focusTerm.term.normalize('NFC')]),
-  );
-  for (const { requestIndex, text } of excerpts) {
-    const request = requests[requestIndex];
-    if (!request) continue;
-    const { rowId, item, focusTerm } = request;
-    const isShownByTag = item.tags.some(({ name }) => ` ${foldText(name)}`.includes(` ${focusTerm.term}`));
-    const snippet =
-      createSnippet(text ?? '', focusTerm, terms) ??
-      (isShownByTag ? null : await scanStoredText(sql, rowId, focusTerm, terms));
-    if (snippet) snippets.set(rowId, snippet);
+  // A later round is needed only for items that matched the previous round's term by a tag.
+  for (const termIndex of terms.keys()) {
+    const requests = candidates.flatMap(({ rowId, item, focusTerms }): ExcerptRequest[] => {
+      const focusTerm = focusTerms[termIndex];
+      if (!focusTerm || snippets.has(rowId)) return [];
+      addSnippet({ rowId, focusTerm }, getHeaderText(item));
+      return snippets.has(rowId) ? [] : [{ rowId, focusTerm }];
+    });
+    if (requests.length === 0) break;
+    const excerpts = await sql.queryJson<(Excerpt | null)[]>(
+      SELECT_EXCERPTS_SQL,
+      requests.map(({ rowId, focusTerm }) => [rowId, formatTermPattern(focusTerm)]),
+    );
+    for (const excerpt of excerpts.filter((value) => value !== null)) {
+      for (const text of getExcerptTexts(excerpt)) addSnippet(requests[excerpt.requestIndex] as ExcerptRequest, text);
+    }
   }
   return snippets;
 }

@@ -1,6 +1,7 @@
 // Locates search terms in the original, unfolded text.
 import type { TextSegment } from '../models';
-import { foldText, JOINER_PATTERN, UNSPACED_RUN_PATTERN } from './terms';
+import { foldWithOffsets, type TextRange } from './foldWithOffsets';
+import { UNSPACED_RUN_PATTERN } from './terms';
 
 export interface HighlightTerm {
   term: string;
@@ -8,90 +9,67 @@ export interface HighlightTerm {
   isSubstring: boolean;
 }
 
-export interface TextRange {
-  start: number;
-  end: number;
+export const SNIPPET_LEADING_LENGTH = 18;
+export const SNIPPET_LENGTH = 120;
+// Marks, skin tones and joined emoji, which are drawn together with the character before them.
+const CLUSTER_SUFFIX_PATTERN = /^(?:\p{M}|\p{Emoji_Modifier}|\u200d\p{Extended_Pictographic})+/u;
+const CONTEXT_LENGTH = 32;
+
+/** Whether an index term starts at `offset`: after a separator or leading zeros, or at a camelCase boundary. */
+function isWordStart(text: string, offset: number): boolean {
+  if (offset === 0 || text[offset - 1] === ' ') return true;
+  if (/^[a-zA-Z][a-z]/.test(text.slice(offset - 1, offset + 1))) return false;
+  const before = text.slice(Math.max(0, offset - CONTEXT_LENGTH), offset);
+  const after = text.slice(offset, offset + CONTEXT_LENGTH);
+  if (/^\p{Nd}/u.test(after)) return /(^|\P{Nd})[0\u0660\u06f0\uff10]*$/u.test(before);
+  if (!/^\p{L}/u.test(after) || !/[\p{L}\p{M}\u00ad]$/u.test(before.slice(-2))) return true;
+  return /^\p{Lu}\p{M}*\p{Ll}/u.test(after) || (/^\p{Lu}/u.test(after) && /\p{Ll}\p{M}*$/u.test(before));
 }
 
-const SNIPPET_LEADING_LENGTH = 18;
-const SNIPPET_LENGTH = 120;
-
-const foldForComparison = (text: string): string =>
-  foldText(text).replace(JOINER_PATTERN, '').normalize('NFD');
-
-function isWordStart(chunk: string, offset: number): boolean {
-  const before = chunk.slice(Math.max(0, offset - 32), offset);
-  const after = chunk.slice(offset, offset + 2);
-  if (UNSPACED_RUN_PATTERN.test(foldText(before.slice(-1) + after.charAt(0)))) return true;
-  if (/^\p{N}/u.test(after)) return /(^|\P{N})0*$/u.test(before);
-  if (!/^\p{L}/u.test(after) || !/[\p{L}\p{M}]$/u.test(before)) return true;
-  return /^\p{Lu}\p{Ll}/u.test(after) || (/\p{Ll}$/u.test(before) && /^\p{Lu}/u.test(after));
-}
-
-function findRangesInChunk(chunk: string, terms: readonly HighlightTerm[]): TextRange[] {
-  // sourceOffsets[i] is the offset in chunk of the character that produced foldedChunk[i].
-  const sourceOffsets: number[] = [];
-  let foldedChunk = '';
-  let sourceOffset = 0;
-  for (const character of chunk) {
-    foldedChunk += foldForComparison(character);
-    while (sourceOffsets.length < foldedChunk.length) sourceOffsets.push(sourceOffset);
-    sourceOffset += character.length;
-  }
-  const ranges: TextRange[] = [];
-  for (const { term, isSubstring } of terms) {
-    for (let index = foldedChunk.indexOf(term); index >= 0; index = foldedChunk.indexOf(term, index + 1)) {
-      const start = sourceOffsets[index] ?? 0;
-      let endIndex = index + term.length;
-      while (endIndex < sourceOffsets.length && sourceOffsets[endIndex] === sourceOffsets[endIndex - 1])
-        endIndex++;
-      if (isSubstring || isWordStart(chunk, start))
-        ranges.push({ start, end: sourceOffsets[endIndex] ?? chunk.length });
+/** Folds `text` once. The returned function lists a term's first `maxCount` matches in ascending order. */
+export function createMatchFinder(text: string): (term: HighlightTerm, maxCount?: number) => TextRange[] {
+  const { foldedText, getSourceRange } = foldWithOffsets(text);
+  return ({ term, isSubstring }, maxCount = Infinity) => {
+    const ranges: TextRange[] = [];
+    for (let index = foldedText.indexOf(term); index >= 0; index = foldedText.indexOf(term, index + 1)) {
+      const { start } = getSourceRange(index);
+      const isMatch =
+        isSubstring ||
+        isWordStart(text, start) ||
+        UNSPACED_RUN_PATTERN.test(foldedText.slice(Math.max(0, index - 1), index + 1));
+      if (!isMatch) continue;
+      const { end } = getSourceRange(index + term.length - 1);
+      const suffix = CLUSTER_SUFFIX_PATTERN.exec(text.slice(end, end + CONTEXT_LENGTH))?.[0] ?? '';
+      if (ranges.push({ start, end: end + suffix.length }) === maxCount) break;
     }
-  }
-  return ranges.sort((first, second) => first.start - second.start);
-}
-
-/** Ascending ranges that do not overlap. The scan stops after the word that reaches `maxCount`. */
-export function findMatchRanges(
-  text: string,
-  terms: readonly HighlightTerm[],
-  maxCount = Infinity,
-): TextRange[] {
-  const ranges: TextRange[] = [];
-  if (terms.length === 0) return ranges;
-  const decomposedTerms = terms.map((entry) => ({ ...entry, term: entry.term.normalize('NFD') }));
-  const containsTerm = (part: string): boolean => {
-    const foldedPart = foldForComparison(part);
-    return decomposedTerms.some(({ term }) => foldedPart.includes(term));
+    return ranges;
   };
-  if (!containsTerm(text)) return ranges;
-  for (const { 0: chunk, index: chunkOffset } of text.matchAll(/\S+/g)) {
-    if (!containsTerm(chunk)) continue;
-    for (const { start, end } of findRangesInChunk(chunk, decomposedTerms)) {
-      const previous = ranges.at(-1);
-      if (previous && chunkOffset + start <= previous.end)
-        previous.end = Math.max(previous.end, chunkOffset + end);
-      else ranges.push({ start: chunkOffset + start, end: chunkOffset + end });
-    }
-    if (ranges.length >= maxCount) break;
+}
+
+/** Splits `bounds` into segments. `ranges` can overlap, be unordered and lie outside `bounds`. */
+function splitSegments(text: string, ranges: TextRange[], bounds: TextRange): TextSegment[] {
+  const segments: TextSegment[] = [];
+  let offset = bounds.start;
+  const appendSegment = (segmentEnd: number, isMatch: boolean): void => {
+    const end = Math.min(segmentEnd, bounds.end);
+    if (end <= offset) return;
+    const previous = segments.at(-1);
+    if (previous?.isMatch === isMatch) previous.text += text.slice(offset, end);
+    else segments.push({ text: text.slice(offset, end), isMatch });
+    offset = end;
+  };
+  for (const { start, end } of ranges.sort((first, second) => first.start - second.start)) {
+    appendSegment(start, false);
+    appendSegment(end, true);
   }
-  return ranges;
+  appendSegment(bounds.end, false);
+  return segments;
 }
 
 /** The segments join to exactly `text`. */
 export function highlightText(text: string, terms: readonly HighlightTerm[]): TextSegment[] {
-  const segments: TextSegment[] = [];
-  let offset = 0;
-  for (const { start, end } of findMatchRanges(text, terms)) {
-    segments.push(
-      { text: text.slice(offset, start), isMatch: false },
-      { text: text.slice(start, end), isMatch: true },
-    );
-    offset = end;
-  }
-  segments.push({ text: text.slice(offset), isMatch: false });
-  return segments.filter((segment) => segment.text !== '');
+  const findMatches = createMatchFinder(terms.length === 0 ? '' : text);
+  return splitSegments(text, terms.flatMap((term) => findMatches(term)), { start: 0, end: text.length });
 }
 
 /** One line around the first match of `focusTerm` with all `terms` marked, or null when there is none. */
@@ -100,14 +78,15 @@ export function createSnippet(
   focusTerm: HighlightTerm,
   terms: readonly HighlightTerm[],
 ): TextSegment[] | null {
-  const [range] = findMatchRanges(text, [focusTerm], 1);
-  if (!range) return null;
-  const windowStart = Math.max(0, range.start - SNIPPET_LEADING_LENGTH);
-  const start = windowStart === 0 ? 0 : windowStart + text.slice(windowStart, range.start).search(/\s/) + 1;
-  const line = text
-    .slice(start, start + SNIPPET_LENGTH)
-    .replace(/^[\udc00-\udfff]|[\ud800-\udbff]$/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return highlightText(start > 0 ? `…${line}` : line, terms);
+  const line = text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  const findMatches = createMatchFinder(line);
+  const [focusRange] = findMatches(focusTerm, 1);
+  if (!focusRange) return null;
+  const alignToCodePoint = (offset: number): number => offset + Number(/[\udc00-\udfff]/.test(line.charAt(offset)));
+  const windowStart = focusRange.start - SNIPPET_LEADING_LENGTH;
+  const start =
+    windowStart <= 0 ? 0 : alignToCodePoint(windowStart + line.slice(windowStart, focusRange.start).indexOf(' ') + 1);
+  const end = alignToCodePoint(Math.min(line.length, start + SNIPPET_LENGTH));
+  const segments = splitSegments(line, terms.flatMap((term) => findMatches(term)), { start, end });
+  return start === 0 ? segments : [{ text: '…', isMatch: false }, ...segments];
 }

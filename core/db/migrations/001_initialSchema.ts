@@ -52,7 +52,7 @@ CREATE TABLE item_text (
 
 CREATE TABLE item_header (
   item_id INTEGER PRIMARY KEY REFERENCES item ON DELETE CASCADE,
-  -- The index terms of the item's short fields, each with a leading space.
+  -- The term list of the item's short fields.
   terms TEXT NOT NULL
 );
 
