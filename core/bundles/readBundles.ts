@@ -36,10 +36,16 @@ const SELECT_BUNDLES_SQL = `
 type BundleRow = Omit<Bundle, 'previewMembers'> & { rowId: number; previewRowIds: number[] };
 
 /** Keyed by row id. */
-export async function readBundles(sql: SqlSession, bundleRowIds: readonly number[]): Promise<Map<number, Bundle>> {
+export async function readBundles(
+  sql: SqlSession,
+  bundleRowIds: readonly number[],
+): Promise<Map<number, Bundle>> {
   if (bundleRowIds.length === 0) return new Map();
   const rows = await sql.queryJson<BundleRow[]>(SELECT_BUNDLES_SQL, bundleRowIds);
-  const items = await readItems(sql, rows.flatMap(({ previewRowIds }) => previewRowIds));
+  const items = await readItems(
+    sql,
+    rows.flatMap(({ previewRowIds }) => previewRowIds),
+  );
   return new Map(
     rows.map(({ rowId, previewRowIds, ...bundle }) => [
       rowId,

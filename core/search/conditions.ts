@@ -30,7 +30,11 @@ const MAX_INDEXED_PREFIX_LENGTH = 3;
 
 /** `tokens` are alternatives; see `indexItemTags`. */
 function createTokenCondition(tokens: readonly string[], probe: SqlFragment): Condition {
-  return { selects: [['SELECT rowid AS id FROM tag_fts(?)', tokens.join(' OR ')]], probe, accessType: 'token' };
+  return {
+    selects: [['SELECT rowid AS id FROM tag_fts(?)', tokens.join(' OR ')]],
+    probe,
+    accessType: 'token',
+  };
 }
 
 function createTagCondition(tagRowIds: readonly number[]): Condition {

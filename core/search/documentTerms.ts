@@ -9,9 +9,10 @@ const POSITION_MARKER = '|';
 /** The number of code points that one marker stands for. */
 const MARKER_INTERVAL = 50;
 const CHUNK_LENGTH = 100;
-// A longer run without whitespace is cut at the end of a word or, in an unspaced script, anywhere.
+// A run without whitespace of over twice that length is cut at the end of a word or, in an unspaced script, anywhere.
 const CHUNK_PATTERN = new RegExp(
-  `\\S{${CHUNK_LENGTH}}(?:(?!${UNSPACED_RUN_PATTERN.source})[^\\s.,;:/=&"]){0,${CHUNK_LENGTH}}|\\S+`,
+  `\\S{1,${2 * CHUNK_LENGTH}}(?!\\S)|` +
+    `\\S{${CHUNK_LENGTH}}(?:(?!${UNSPACED_RUN_PATTERN.source})[\\p{L}\\p{N}\\p{M}]){0,${CHUNK_LENGTH}}`,
   'gu',
 );
 const CHUNKS_PER_YIELD_CHECK = 100;

@@ -39,6 +39,8 @@ export function buildMergeQuery(
     // Compound operators group from the left, so only the first UNION streams; SQLite sorts the others.
     return index === 0 || selects.length === 1 ? union : composeSql`SELECT id FROM (${union})`;
   });
-  const exclusions = conditions.flatMap(({ isNegated, selects }) => (isNegated ? selects.map(applyBound) : []));
+  const exclusions = conditions.flatMap(({ isNegated, selects }) =>
+    isNegated ? selects.map(applyBound) : [],
+  );
   return composeSql`${joinFragments([joinFragments(operands, ' INTERSECT '), ...exclusions], ' EXCEPT ')} ORDER BY 1 ${[direction]}`;
 }

@@ -56,10 +56,14 @@ async function estimateFromSample(sql: SqlSession, conditions: readonly Conditio
 }
 
 const isTextOnly = ({ selects }: Condition): boolean => selects.length === 0;
-const isUnion = ({ selects, textExpression }: Condition): boolean => selects.length + Number(!!textExpression) > 1;
+const isUnion = ({ selects, textExpression }: Condition): boolean =>
+  selects.length + Number(!!textExpression) > 1;
 
 /** The cost per posting of merging `condition` too: before the first row, and as the merge passes the posting. */
-function getPostingCosts(condition: Condition, merged: readonly Condition[]): { initialCost: number; scanCost: number } {
+function getPostingCosts(
+  condition: Condition,
+  merged: readonly Condition[],
+): { initialCost: number; scanCost: number } {
   const isCollected = condition.accessType === 'eagerText' || (isUnion(condition) && merged.some(isUnion));
   const isSkipped = isTextOnly(condition) && merged.some(isTextOnly);
   return {
@@ -75,7 +79,10 @@ export async function planQuery(
   sortOrder: SortOrder,
   maxCount: number,
 ): Promise<QueryPlan> {
-  if (conditions.length > MAX_PLANNED_CONDITION_COUNT || (sortOrder !== 'title' && isMergeCheap(conditions))) {
+  if (
+    conditions.length > MAX_PLANNED_CONDITION_COUNT ||
+    (sortOrder !== 'title' && isMergeCheap(conditions))
+  ) {
     return { mergedConditions: [...conditions], probedConditions: [], candidateLimit: 0 };
   }
   const { itemCount, passRates } = await estimateFromSample(sql, conditions);

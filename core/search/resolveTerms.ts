@@ -27,7 +27,9 @@ async function resolvePrefixes(
   terms: readonly string[],
 ): Promise<{ prefix: ResolvedTerm; hasMatches: boolean }[]> {
   if (terms.length === 0) return [];
-  const rows = await sql.queryJson<[term: string, tagRowIds: number[], expansion: string[], isIndexed: number][]>(
+  const rows = await sql.queryJson<
+    [term: string, tagRowIds: number[], expansion: string[], isIndexed: number][]
+  >(
     `WITH typed AS MATERIALIZED (SELECT value AS prefix, ' ' || value AS pattern FROM json_each(?))
      SELECT json_group_array(json_array(prefix, ${getTagRowIdsSql('pattern')},
        json((SELECT json_group_array(term) FROM (
@@ -38,7 +40,13 @@ async function resolvePrefixes(
     terms,
   );
   return rows.map(([term, tagRowIds, expansion, isIndexed]) => ({
-    prefix: { typedTerm: term, term, isSubstring: false, tagRowIds, expansion: expansion.length <= MAX_EXPANSION_SIZE ? expansion : null },
+    prefix: {
+      typedTerm: term,
+      term,
+      isSubstring: false,
+      tagRowIds,
+      expansion: expansion.length <= MAX_EXPANSION_SIZE ? expansion : null,
+    },
     hasMatches: isIndexed === 1 || tagRowIds.length > 0,
   }));
 }

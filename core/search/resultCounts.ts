@@ -30,17 +30,27 @@ const COUNT_BATCH_SIZE = 4000;
 async function readMatchSet(sql: SqlSession, filter: EntryFilter): Promise<MatchSet> {
   const isQueueHidden = filter.scope === 'library';
   const { conditions } = await resolveFilter(sql, isQueueHidden ? { ...filter, scope: 'all' } : filter);
-  const hiddenItems: SqlFragment = isQueueHidden ? buildMergeQuery([QUEUED_CONDITION]) : ['SELECT 0 AS id LIMIT 0'];
+  const hiddenItems: SqlFragment = isQueueHidden
+    ? buildMergeQuery([QUEUED_CONDITION])
+    : ['SELECT 0 AS id LIMIT 0'];
   if (conditions.length === 0) {
     // Subtracting the queue from the totals reads far fewer rows than adding up the library.
-    const [totalCount, rowIds, initialTagCounts] = await sql.queryJson<[number, number[], TagCount[]]>(...composeSql`SELECT json_array((SELECT count(*) FROM item), json_group_array(id), json((
+    const [totalCount, rowIds, initialTagCounts] = await sql.queryJson<[number, number[], TagCount[]]>(
+      ...composeSql`SELECT json_array((SELECT count(*) FROM item), json_group_array(id), json((
         SELECT json_group_array(json_array(id, (SELECT count(*) FROM item_tag WHERE tag_id = tag.id))) FROM tag
       ))) FROM (${hiddenItems})`,
     );
     const hiddenQueuedCount = rowIds.length;
-    return { itemCount: totalCount - hiddenQueuedCount, hiddenQueuedCount, initialTagCounts, rowIds, sign: -1 };
+    return {
+      itemCount: totalCount - hiddenQueuedCount,
+      hiddenQueuedCount,
+      initialTagCounts,
+      rowIds,
+      sign: -1,
+    };
   }
-  const [totalCount, rowIds] = await sql.queryJson<[number, number[]]>(...composeSql`SELECT json_array(count(*), json_group_array(id) FILTER (WHERE id NOT IN (${hiddenItems})))
+  const [totalCount, rowIds] = await sql.queryJson<[number, number[]]>(
+    ...composeSql`SELECT json_array(count(*), json_group_array(id) FILTER (WHERE id NOT IN (${hiddenItems})))
       FROM (${buildMergeQuery(conditions)} LIMIT -1)`,
   );
   const itemCount = rowIds.length;
@@ -67,7 +77,9 @@ export async function getResultCounts(
 ): Promise<ResultCounts> {
   const runStep = <Result>(callback: (sql: SqlSession) => Promise<Result>): Promise<Result> =>
     database.runRead((sql) =>
-      signal?.aborted ? Promise.reject(new Error('getResultCounts was aborted by its signal')) : callback(sql),
+      signal?.aborted
+        ? Promise.reject(new Error('getResultCounts was aborted by its signal'))
+        : callback(sql),
     );
   const { initialTagCounts, rowIds, sign, ...counts } = await runStep((sql) => readMatchSet(sql, filter));
   const tagCounts = new Map(initialTagCounts);

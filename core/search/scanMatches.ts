@@ -42,7 +42,11 @@ async function selectByTitle(
 }
 
 /** An ordered SELECT of `id`, without LIMIT. */
-async function selectCandidates(sql: SqlSession, conditions: readonly Condition[], range: ScanRange): Promise<SqlFragment> {
+async function selectCandidates(
+  sql: SqlSession,
+  conditions: readonly Condition[],
+  range: ScanRange,
+): Promise<SqlFragment> {
   if (range.sortOrder === 'title') return selectByTitle(sql, conditions, range);
   return buildMergeQuery(conditions, range.sortOrder === 'newest' ? 'DESC' : 'ASC', range.after?.rowId);
 }
@@ -58,7 +62,12 @@ async function scanWithProbes(
   range: ScanRange,
   maxCount: number,
 ): Promise<MatchRow[] | null> {
-  const { mergedConditions, probedConditions, candidateLimit } = await planQuery(sql, conditions, range.sortOrder, maxCount);
+  const { mergedConditions, probedConditions, candidateLimit } = await planQuery(
+    sql,
+    conditions,
+    range.sortOrder,
+    maxCount,
+  );
   if (probedConditions.length === 0) return null;
   const rows = await sql.queryRows<MatchRow & { position: number }>(
     ...composeSql`${selectMatchColumns(range)}, position FROM (
@@ -80,7 +89,11 @@ export async function scanMatches(
   after: MatchRow | null,
   maxCount: number,
 ): Promise<MatchRow[]> {
-  const range: ScanRange = { sortOrder, after, titleColumn: [terms.length === 0 ? 'entry_sort_title' : 'sort_title'] };
+  const range: ScanRange = {
+    sortOrder,
+    after,
+    titleColumn: [terms.length === 0 ? 'entry_sort_title' : 'sort_title'],
+  };
   const probedRows = await scanWithProbes(sql, conditions, range, maxCount);
   return (
     probedRows ??

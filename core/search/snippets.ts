@@ -43,7 +43,10 @@ function getHeaderText({ kind, note, uri }: Item): string {
 }
 
 function getExcerptTexts({ isAtStart, text, barcodes }: Excerpt): string[] {
-  return [isAtStart ? text : text.replace(PARTIAL_WORD_PATTERN, '…'), ...barcodes.map(({ payload }) => payload)];
+  return [
+    isAtStart ? text : text.replace(PARTIAL_WORD_PATTERN, '…'),
+    ...barcodes.map(({ payload }) => payload),
+  ];
 }
 
 /**
@@ -81,7 +84,8 @@ export async function readSnippets(
       requests.map(({ rowId, focusTerm }) => [rowId, formatTermPattern(focusTerm)]),
     );
     for (const excerpt of excerpts.filter((value) => value !== null)) {
-      for (const text of getExcerptTexts(excerpt)) addSnippet(requests[excerpt.requestIndex] as ExcerptRequest, text);
+      for (const text of getExcerptTexts(excerpt))
+        addSnippet(requests[excerpt.requestIndex] as ExcerptRequest, text);
     }
   }
   return snippets;

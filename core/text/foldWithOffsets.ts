@@ -13,7 +13,7 @@ export interface FoldedText {
   getSourceRange(foldedIndex: number): TextRange;
 }
 
-/** A cluster that folds to another length. */
+/** A cluster that is not one code unit both before and after folding. */
 interface Replacement {
   source: TextRange;
   folded: TextRange;
@@ -54,7 +54,7 @@ export function foldWithOffsets(text: string): FoldedText {
   let lengthDifference = 0;
   const replaceCluster = (cluster: string, start: number): string => {
     const folded = foldCluster(cluster);
-    if (folded.length !== cluster.length) {
+    if (cluster.length !== 1 || folded.length !== 1) {
       replacements.push({
         source: { start, end: start + cluster.length },
         folded: { start: start + lengthDifference, end: start + lengthDifference + folded.length },

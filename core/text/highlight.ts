@@ -69,7 +69,11 @@ function splitSegments(text: string, ranges: TextRange[], bounds: TextRange): Te
 /** The segments join to exactly `text`. */
 export function highlightText(text: string, terms: readonly HighlightTerm[]): TextSegment[] {
   const findMatches = createMatchFinder(terms.length === 0 ? '' : text);
-  return splitSegments(text, terms.flatMap((term) => findMatches(term)), { start: 0, end: text.length });
+  return splitSegments(
+    text,
+    terms.flatMap((term) => findMatches(term)),
+    { start: 0, end: text.length },
+  );
 }
 
 /** One line around the first match of `focusTerm` with all `terms` marked, or null when there is none. */
@@ -82,11 +86,18 @@ export function createSnippet(
   const findMatches = createMatchFinder(line);
   const [focusRange] = findMatches(focusTerm, 1);
   if (!focusRange) return null;
-  const alignToCodePoint = (offset: number): number => offset + Number(/[\udc00-\udfff]/.test(line.charAt(offset)));
+  const alignToCodePoint = (offset: number): number =>
+    offset + Number(/[\udc00-\udfff]/.test(line.charAt(offset)));
   const windowStart = focusRange.start - SNIPPET_LEADING_LENGTH;
   const start =
-    windowStart <= 0 ? 0 : alignToCodePoint(windowStart + line.slice(windowStart, focusRange.start).indexOf(' ') + 1);
+    windowStart <= 0
+      ? 0
+      : alignToCodePoint(windowStart + line.slice(windowStart, focusRange.start).indexOf(' ') + 1);
   const end = alignToCodePoint(Math.min(line.length, start + SNIPPET_LENGTH));
-  const segments = splitSegments(line, terms.flatMap((term) => findMatches(term)), { start, end });
+  const segments = splitSegments(
+    line,
+    terms.flatMap((term) => findMatches(term)),
+    { start, end },
+  );
   return start === 0 ? segments : [{ text: '…', isMatch: false }, ...segments];
 }
