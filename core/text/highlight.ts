@@ -66,14 +66,20 @@ function splitSegments(text: string, ranges: TextRange[], bounds: TextRange): Te
   return segments;
 }
 
+/** The first `maxCount` matches of each term. */
+export function findMatchRanges(
+  text: string,
+  terms: readonly HighlightTerm[],
+  maxCount?: number,
+): TextRange[] {
+  if (terms.length === 0) return [];
+  const findMatches = createMatchFinder(text);
+  return terms.flatMap((term) => findMatches(term, maxCount));
+}
+
 /** The segments join to exactly `text`. */
 export function highlightText(text: string, terms: readonly HighlightTerm[]): TextSegment[] {
-  const findMatches = createMatchFinder(terms.length === 0 ? '' : text);
-  return splitSegments(
-    text,
-    terms.flatMap((term) => findMatches(term)),
-    { start: 0, end: text.length },
-  );
+  return splitSegments(text, findMatchRanges(text, terms), { start: 0, end: text.length });
 }
 
 /** One line around the first match of `focusTerm` with all `terms` marked, or null when there is none. */

@@ -83,15 +83,8 @@ export function getChunkTerms(chunk: string): string[] {
   );
 }
 
-export function addIndexTerms(terms: Set<string>, text: string): Set<string> {
-  for (const chunk of new Set(text.match(/\S+/g))) {
-    for (const term of getChunkTerms(chunk)) terms.add(term);
-  }
-  return terms;
-}
-
 export function getIndexTerms(text: string): string[] {
-  return [...addIndexTerms(new Set(), text)];
+  return [...new Set([...new Set(text.match(/\S+/g))].flatMap(getChunkTerms))];
 }
 
 /** Makes the words of a URL readable. Escapes that are not UTF-8 stay as they are. */
