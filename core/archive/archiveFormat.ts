@@ -57,7 +57,7 @@ export const manifestSchema = archiveHeaderSchema.extend({
   partCount: z.int().positive().max(10_000),
   /** The files that are too large for any part, and lie beside the parts. */
   externalFiles: z.array(z.object({ name: z.string(), sizeBytes: z.int().nonnegative() })),
-  tags: z.array(tagRecordSchema),
+  tags: z.array(tagRecordSchema).refine((tags) => new Set(tags.map(({ id }) => id)).size === tags.length),
 });
 
 const fileRecordSchema = z.discriminatedUnion('location', [
@@ -101,7 +101,9 @@ export const itemRecordSchema = z
         createdAt: timeSchema,
       })
       .nullable(),
-    tags: z.array(z.object({ name: tagNameSchema, origin: z.enum(TAG_ORIGINS) })),
+    tags: z
+      .array(z.object({ name: tagNameSchema, origin: z.enum(TAG_ORIGINS) }))
+      .overwrite((tags) => tags.slice(0, LIMITS.tagsPerItem)),
     suggestions: z.array(z.object({ name: tagNameSchema, confidence: z.number(), isPending: z.boolean() })),
     extractionState: z.enum(EXTRACTION_STATES),
     extractionReason: z.enum(EXTRACTION_REASONS).nullable(),

@@ -69,6 +69,14 @@ test.each([
   ],
   ['an id that is a path', () => changeRecord(0, { id: '../../outside' }), DAMAGED],
   ['a link that is not a web URL', () => changeRecord(1, { url: 'javascript:alert(1)' }), DAMAGED],
+  [
+    'two tags with one id',
+    () =>
+      rewriteArchive(target, archive, {
+        editManifest: ({ tags }) => tags.push({ ...tags[0], name: 'other' }),
+      }),
+    DAMAGED,
+  ],
   ['an unknown kind', () => changeRecord(1, { kind: 'video' }), DAMAGED],
   ['an encrypted zip', setEncryptionFlag, 'is protected by a password'],
   ['a zip without entries', () => createZip({}), FOREIGN],

@@ -12,7 +12,7 @@ import {
   runRestoreTasks,
 } from './restoreBatch';
 import { findFileCandidates } from './restoreFiles';
-import { restoreTag } from './restoreTags';
+import { restoreTags } from './restoreTags';
 import { BATCH_ITEM_COUNT, type Transfer } from './transfer';
 
 /** A record's rows and index take about this many times the bytes of its line. */
@@ -68,14 +68,13 @@ export async function validateArchives(
 
 /** A tag that had items is restored with them, so one that was deleted or merged since does not return empty. */
 async function restoreUnusedTags(
-  { database }: CoreContext,
-  { manifest }: Archive,
-  transfer: Transfer,
+  context: CoreContext,
+  { tagsByName, transfer }: RestoreState,
 ): Promise<void> {
-  const unusedTags = manifest.tags.filter(({ isUnused }) => isUnused);
-  while (unusedTags.length > 0) {
-    await database.runWrite(async (sql) => {
-      for (const tag of unusedTags.splice(0, BATCH_ITEM_COUNT)) await restoreTag(sql, tag);
+  const names = [...tagsByName.values()].flatMap(({ name, isUnused }) => (isUnused ? name : []));
+  while (names.length > 0) {
+    await context.database.runWrite(async (sql) => {
+      await restoreTags(context, sql, names.splice(0, BATCH_ITEM_COUNT), tagsByName);
       await transfer.checkCancellation();
     });
   }
@@ -102,7 +101,7 @@ export async function restoreArchives(
         summary.skippedCount += batch.skippedCount;
         transfer.addCompletedBytes(RECORD_PROGRESS_FACTOR * batch.newRecordBytes);
       });
-      await restoreUnusedTags(context, archive, transfer);
+      await restoreUnusedTags(context, state);
     } finally {
       // One event per part: each event makes the screens query again and starts the jobs.
       context.events.emitEvent({ type: 'changed' });

@@ -1,41 +1,55 @@
 // Maps the tags of an export to stored tags: by id, which survives a rename, then by name. A stored tag is
 // never changed.
-import { groupByKey } from '../collections';
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
-import { TAG_ORIGINS } from '../models';
-import { insertItemTags } from '../tags/tagItems';
 import { findOrCreateTag, insertTag } from '../tags/tagRows';
 import type { ItemRecord, TagRecord } from './archiveFormat';
 
-/** Returns the row id. */
-export async function restoreTag(sql: SqlSession, tag: TagRecord): Promise<number> {
-  const storedRowId = await sql.queryNumber(
-    'SELECT id FROM tag WHERE uuid = ?1 OR name = ?2 ORDER BY uuid <> ?1',
-    tag.id,
-    tag.name,
-  );
-  if (storedRowId) return storedRowId;
+async function createTag(
+  context: CoreContext,
+  sql: SqlSession,
+  name: string,
+  tag?: TagRecord,
+): Promise<number> {
+  // The manifest lacks a tag that was created while the export ran.
+  if (!tag) return (await findOrCreateTag(context, sql, name)).tagRowId;
   const rowId = await insertTag(sql, tag);
   await sql.runStatement('UPDATE tag SET used_at = ? WHERE id = ?', tag.usedAt, rowId);
   return rowId;
 }
 
-/** Creates only the tags that these items have. Call `indexItemTags` afterwards. */
+/** Creates the tags that are not stored. Returns a row id for each of `names`, which are as in the export. */
+export async function restoreTags(
+  context: CoreContext,
+  sql: SqlSession,
+  names: readonly string[],
+  tagsByName: ReadonlyMap<string, TagRecord>,
+): Promise<Map<string, number>> {
+  const rows = await sql.queryRows<{ name: string; rowId: number | null }>(
+    `SELECT value ->> 0 AS name,
+       coalesce((SELECT id FROM tag WHERE uuid = value ->> 1), (SELECT id FROM tag WHERE tag.name = value ->> 0)) AS rowId
+     FROM json_each(?)`,
+    [...new Set(names)].map((name) => [name, tagsByName.get(name)?.id ?? null]),
+  );
+  const rowIdsByName = new Map<string, number>();
+  for (const { name, rowId } of rows)
+    rowIdsByName.set(name, rowId ?? (await createTag(context, sql, name, tagsByName.get(name))));
+  return rowIdsByName;
+}
+
+/** For new items. Call `indexItemTags` afterwards. */
 export async function restoreItemTags(
   context: CoreContext,
   sql: SqlSession,
   items: readonly { rowId: number; tags: ItemRecord['tags'] }[],
   tagsByName: ReadonlyMap<string, TagRecord>,
 ): Promise<void> {
-  const itemTags = items.flatMap(({ rowId, tags }) => tags.map((tag) => ({ ...tag, rowId })));
-  for (const [name, group] of groupByKey(itemTags, (tag) => tag.name)) {
-    // The manifest lacks a tag that was created while the export ran.
-    const tag = tagsByName.get(name);
-    const tagRowId = tag ? await restoreTag(sql, tag) : (await findOrCreateTag(context, sql, name)).tagRowId;
-    for (const origin of TAG_ORIGINS) {
-      const rowIds = group.flatMap((itemTag) => (itemTag.origin === origin ? itemTag.rowId : []));
-      if (rowIds.length > 0) await insertItemTags(sql, tagRowId, rowIds, origin);
-    }
-  }
+  const names = items.flatMap(({ tags }) => tags.map(({ name }) => name));
+  const tagRowIdsByName = await restoreTags(context, sql, names, tagsByName);
+  await sql.runStatement(
+    'INSERT OR IGNORE INTO item_tag (tag_id, item_id, origin) SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
+    items.flatMap(({ rowId, tags }) =>
+      tags.map(({ name, origin }) => [tagRowIdsByName.get(name), rowId, origin]),
+    ),
+  );
 }
