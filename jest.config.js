@@ -1,8 +1,8 @@
 // "node" runs *.test.ts on real SQLite and files; "android" and "ios" run *.device.test.ts(x) under jest-expo.
 const ESM_PACKAGES = [
-  '@bwip-js/generic',
   '@exodus/bytes',
   '@noble/hashes',
+  'bwip-js',
   'dom-serializer',
   'domelementtype',
   'domhandler',
@@ -42,8 +42,8 @@ module.exports = {
       testPathIgnorePatterns: ['/node_modules/', '\\.device\\.test\\.'],
       transform: { '\\.m?[jt]sx?$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns(ESM_PACKAGES),
-      // Its exports have no "require" condition; a directory resolves through "main".
-      moduleNameMapper: { '^@bwip-js/generic$': '<rootDir>/node_modules/@bwip-js/generic' },
+      // This export has only an "import" condition, which Jest does not resolve.
+      moduleNameMapper: { '^bwip-js/generic$': '<rootDir>/node_modules/bwip-js/dist/bwip-js-gen.mjs' },
     },
     createDeviceProject('android'),
     createDeviceProject('ios'),

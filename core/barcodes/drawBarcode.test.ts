@@ -11,6 +11,7 @@ const MATRIX_PAYLOADS = [
   'https://example.com/ticket?id=4471&seat=12D',
   'M1TRAVELLER/A         EABC123 LISOSLXY 0954 251Y012D0073 100 ',
   '0004471',
+  'Ticket\x1eSeat twelve\0Deck seven',
   'Grüße ^FNC1 東京 😀',
   'line ^065 one\r\nline\ttwo',
 ];
@@ -53,8 +54,7 @@ test.each(['qr', 'aztec', 'pdf417', 'data_matrix'])('%s round-trips arbitrary te
   const payloads = ['binary-ascii', 'grapheme'].flatMap((unit) =>
     fc.sample(fc.string({ unit, minLength: 4, maxLength: 120, size: 'max' }), { seed: 4471, numRuns: 8 }),
   );
-  for (const text of payloads) {
-    const payload = format === 'pdf417' ? text.replaceAll('\0', '') : text;
+  for (const payload of payloads) {
     const barcode = { format, payload, isLossless: true };
     expect(await decodeDrawing(barcode)).toEqual([barcode]);
   }
@@ -65,7 +65,6 @@ test.each([
   ['an unknown format', { format: 'other', payload: '4471' }],
   ['an empty payload', { format: 'qr', payload: '' }],
   ['a payload past the capacity', { format: 'qr', payload: 'x'.repeat(3000) }],
-  ['NUL in PDF417', { format: 'pdf417', payload: 'Ticket\0Seat' }],
   ['a wrong check digit', { format: 'ean13', payload: '4006381333932' }],
   ['a missing check digit', { format: 'ean13', payload: '400638133393' }],
   ['an odd number of ITF digits', { format: 'itf', payload: '44712' }],

@@ -16,7 +16,7 @@ import {
   type RenderOptions,
   upca,
   upce,
-} from '@bwip-js/generic';
+} from 'bwip-js/generic';
 import type { Barcode, BarcodeFormat } from '../models';
 
 export interface BarcodeDrawing {
@@ -43,8 +43,7 @@ const SYMBOLOGIES: Record<Exclude<BarcodeFormat, 'other'>, Symbology> = {
   qr: { encode: qrcode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
   aztec: { encode: azteccode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
   data_matrix: { encode: datamatrix, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  // This encoder writes NUL as another character.
-  pdf417: { encode: pdf417, payloadPattern: /^[^\0]+$/, options: MATRIX },
+  pdf417: { encode: pdf417, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
   ean13: { encode: ean13, payloadPattern: /^\d{13}$/, options: LINEAR },
   ean8: { encode: ean8, payloadPattern: /^\d{8}$/, options: LINEAR },
   upc_a: { encode: upca, payloadPattern: /^\d{12}$/, options: LINEAR },

@@ -10,7 +10,9 @@ export async function recognizeImageText(worker: Worker, image: ImageLike): Prom
   return (data.blocks ?? [])
     .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
     .filter(({ words }) =>
-      words.some(({ text, confidence }) => confidence >= MIN_WORD_CONFIDENCE && /\w/.test(text)),
+      words.some(
+        ({ text, confidence }) => confidence >= MIN_WORD_CONFIDENCE && /[\p{L}\p{N}]{2}/u.test(text),
+      ),
     )
     .map(({ text }) => text.trim())
     .join('\n');

@@ -93,6 +93,7 @@ test.each([
   ['book.epub', createEpub(), 'Tides\n\nFlood\n\nEbb'],
   ['multipart.eml', EMAIL, EMAIL_TEXT],
   ['utf-16.eml', encodeUtf16(EMAIL), EMAIL_TEXT],
+  ['carriage-returns.eml', EMAIL.replaceAll('\n', ''), EMAIL_TEXT],
   ['plain.eml', 'Subject: Keys\n\nUnder the mat', 'Keys\n\nUnder the mat'],
   ['ferry.pkpass', createPass('TICKET-4471'), PASS_TEXT],
   ['docx-named.pdf', LEASE, 'Lease'],

@@ -11,8 +11,9 @@ function formatAddress({ name, address, group }: Address): string {
 }
 
 export async function readEmail(bytes: Uint8Array, appendText: AppendText): Promise<void> {
-  // A byte-order mark means that a text editor saved the whole message in one encoding.
-  const message = getBOMEncoding(bytes) ? decodeText(bytes) : bytes;
+  // A byte-order mark, or the absence of any line feed, means that a text editor saved the message.
+  const isEditorFile = getBOMEncoding(bytes) !== null || !bytes.includes(0x0a);
+  const message = isEditorFile ? decodeText(bytes).replace(/\r\n?/g, '\n') : bytes;
   const { subject, from, to = [], cc = [], text, html, attachments } = await PostalMime.parse(message);
   const appendLines = (lines: (string | null | undefined)[]): void =>
     appendText(`\n\n${lines.filter(Boolean).join('\n')}\n\n`);

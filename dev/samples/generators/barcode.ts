@@ -13,7 +13,7 @@ export async function drawBarcode(
   [x, y, width, height]: Bounds,
 ): Promise<string> {
   // The package has no CommonJS build for Node to require.
-  const { toSVG } = await import('@bwip-js/generic');
+  const { toSVG } = await import('bwip-js/generic');
   const aspectRatio = format === 'code128' || format === 'ean13' ? 'none' : 'xMidYMid';
   return toSVG({ bcid: format, text: payload }).replace(
     '<svg ',
