@@ -17,7 +17,9 @@ import {
 import { extractFile } from './extractFile';
 
 // The readers run with the phone's limits: no Blob from bytes, and a TextDecoder for UTF-8 only.
-beforeAll(() => {
+beforeAll(async () => {
+  // The charset library loads first, because on Node it assumes a complete TextDecoder.
+  await import('../../core/text/decodeText');
   globalThis.Blob = class {
     constructor() {
       throw new Error('Blob cannot be created from bytes');
