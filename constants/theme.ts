@@ -98,3 +98,15 @@ export const TAG_COLOR_PAIRS: Record<ThemeName, Record<TagColor, ColorPair>> = {
     gray: { fill: '#303030', text: '#DADADA' },
   },
 };
+
+/** Mid-tones for chart segments, in both themes. */
+export const CHART_COLORS: Record<TagColor, string> = {
+  peach: '#F76808',
+  yellow: '#E3B008',
+  green: '#3DB075',
+  teal: '#1FAFA5',
+  blue: '#3E94EB',
+  purple: '#9274E0',
+  pink: '#E56BAA',
+  gray: '#9A9A9A',
+};

@@ -39,7 +39,7 @@ test('a long press excludes a tag', async ({ app, page }) => {
 test('the sheet filters by "Untagged" and by kind', async ({ app, page }) => {
   await app.setDeviceSettings({ isOffline: true });
   await seedLibrary(app, { ...TAGS_BY_TITLE, 'https://example.com/page': [] });
-  await getButton(page, 'All tags and filters').tap();
+  await getButton(page, 'Filter').tap();
   await page.getByRole('checkbox', { name: 'Untagged' }).tap();
   await expect(getButton(page, 'Show 2 items')).toBeVisible();
   await page.getByRole('checkbox', { name: 'Links' }).tap();

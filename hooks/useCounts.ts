@@ -11,7 +11,7 @@ export function useResultCounts(filter: EntryFilter, isEnabled: boolean): Result
   const { context } = useRuntime();
   return useQuery({
     queryKey: ['resultCounts', filter],
-    queryFn: () => getResultCounts(context, filter),
+    queryFn: ({ signal }) => getResultCounts(context, filter, signal),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: filter.text.trim() === '' ? undefined : FOLLOWS_JOBS,

@@ -27,11 +27,6 @@ interface EntryRowProps {
   showsStatus?: boolean;
 }
 
-export function getEntryAccessibleName(entry: Entry): string {
-  const { title, typeLabel, tags, createdAt } = describeEntry(entry);
-  return [title, typeLabel, ...tags.map(({ name }) => name), formatRelativeDate(createdAt)].join(', ');
-}
-
 export const EntryRow = memo(function EntryRow({
   entry,
   width,
@@ -56,7 +51,7 @@ export const EntryRow = memo(function EntryRow({
       <EntryTile entry={entry} />
       <Column flex={1} gap={2}>
         <Row gap={8}>
-          <Text variant="strong" flex={1} numberOfLines={1}>
+          <Text testID="entry-title" variant="strong" flex={1} numberOfLines={1}>
             {terms.length > 0 ? <HighlightedText segments={highlightText(title, terms)} /> : title}
           </Text>
           {showsStatus && status === 'queued' && (

@@ -30,7 +30,7 @@ export function ItemTile({ item, size = TILE_SIZE }: { item: Item; size?: number
       <Image
         source={{ uri: thumbnailUri }}
         recyclingKey={item.id}
-        alt=""
+        accessibilityLabel=""
         // The memory cache alone, so that deleting an item leaves no copy of its picture on disk.
         cachePolicy="memory"
         contentPosition={item.kind === 'pdf' ? 'top' : 'center'}

@@ -9,7 +9,7 @@ import { toggleSelectedEntry, useSelection } from '../../hooks/useSelection';
 import { CheckMark } from '../CheckMark';
 import { Column, Row } from '../Stack';
 import { Touchable } from '../Touchable';
-import { EntryRow, getEntryAccessibleName } from './EntryRow';
+import { EntryRow } from './EntryRow';
 
 const CHECK_COLUMN_WIDTH = 34;
 
@@ -44,7 +44,6 @@ export function SelectableRow({
       testID="entry-row"
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelected}
-      aria-label={getEntryAccessibleName(entry)}
       accessibilityActions={['Select', ...Object.keys(actions ?? {})].map((label) => ({
         name: label,
         label,

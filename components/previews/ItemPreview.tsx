@@ -113,7 +113,7 @@ export function ItemPreview({ item, maxHeight, terms = [] }: ItemPreviewProps): 
       >
         <Image
           source={{ uri: previewUri }}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory"
           contentPosition="top"
           style={FLEX_FILL}

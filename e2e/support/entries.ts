@@ -17,7 +17,7 @@ export function expectRowTitles(page: Page, titles: string[]) {
     getEntryRows(page).evaluateAll((rows) =>
       rows
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((row) => row.ariaLabel.split(', ')[0]),
+        .map((row) => row.querySelector('[data-testid=entry-title]').textContent),
     );
   return expect.poll(readTitles).toEqual(titles);
 }

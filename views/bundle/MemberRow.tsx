@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/Button';
-import { EntryRow, getEntryAccessibleName } from '../../components/entries/EntryRow';
+import { EntryRow } from '../../components/entries/EntryRow';
 import { Row } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
 import { CARD_RADIUS, CONTROL_HEIGHT, FLEX_FILL, SCREEN_PADDING } from '../../constants/layout';
@@ -34,12 +34,7 @@ export function MemberRow({
       borderBottomLeftRadius={bottomRadius}
       borderBottomRightRadius={bottomRadius}
     >
-      <Touchable
-        testID="member-row"
-        aria-label={getEntryAccessibleName(entry)}
-        style={FLEX_FILL}
-        onPress={() => openEntry(entry)}
-      >
+      <Touchable testID="member-row" style={FLEX_FILL} onPress={() => openEntry(entry)}>
         <EntryRow entry={entry} width={width - 2 * SCREEN_PADDING - CONTROL_HEIGHT} />
       </Touchable>
       <IconButton

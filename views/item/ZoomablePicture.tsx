@@ -73,7 +73,7 @@ export function ZoomablePicture({ uri, label }: { uri: string; label: string }):
           <Animated.View testID="zoomable-picture" style={[FLEX_FILL, animatedStyle]}>
             <Image
               source={{ uri }}
-              alt={label}
+              accessibilityLabel={label}
               accessible
               contentFit="contain"
               cachePolicy="none"

@@ -70,13 +70,7 @@ export function FilterStrip({ counts }: { counts: ResultCounts | undefined }): R
   return (
     <>
       <ChipStrip ref={stripRef} inset={SCREEN_PADDING}>
-        <Chip
-          label="Filter"
-          aria-label="All tags and filters"
-          appearance="plain"
-          icon="options-outline"
-          onPress={openSheet}
-        />
+        <Chip label="Filter" appearance="plain" icon="options-outline" onPress={openSheet} />
         {filterCount > 0 && (
           <Chip
             label="Clear"
