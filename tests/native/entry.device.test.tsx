@@ -19,8 +19,13 @@ configure({ asyncUtilTimeout: 500_000 });
 jest.setTimeout(900_000);
 
 // The app is never shut down, so its cache and job timers would keep the Jest process alive.
-const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
-afterAll(() => setTimeoutSpy.mock.results.forEach(({ value }) => clearTimeout(value)));
+const startTimer = globalThis.setTimeout;
+const timers = [];
+globalThis.setTimeout = (...parameters) => {
+  timers.push(startTimer(...parameters));
+  return timers.at(-1);
+};
+afterAll(() => timers.forEach(clearTimeout));
 
 /** Evaluates the entry and returns the component that it registers. */
 function loadEntry() {
