@@ -13,7 +13,8 @@ const REASON_MESSAGES: Record<ExtractionReason, string> = {
   page_fetch_off: 'This page wasn’t read, because reading pages was switched off.',
   imported_link:
     'Imported bookmarks aren’t fetched. You can find this one by its title, address, note and tags.',
-  unreadable: 'The text couldn’t be read. The file may be damaged; it is kept exactly as you shared it.',
+  unreadable:
+    'Some or all of the text couldn’t be read. The file may be damaged; it is kept exactly as you shared it.',
   file_missing: 'The text couldn’t be read, because the file is missing.',
   page_unavailable: 'The page couldn’t be read. The link itself is saved.',
 };
@@ -34,5 +35,7 @@ export function describeExtraction({
   }
   if (extractionReason) return REASON_MESSAGES[extractionReason];
   if (extractionState === 'failed') return REASON_MESSAGES.unreadable;
+  if (kind === 'file' && extractedText?.includes('\ufffd'))
+    return 'Some letters couldn’t be read, because this file isn’t saved as UTF-8. The file itself is unchanged.';
   return extractedText?.trim() ? null : 'No text was found.';
 }

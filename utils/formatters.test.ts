@@ -54,11 +54,12 @@ test.each([
   ['n/a', 'file_too_large', null, /50 MB/],
   ['done', 'ocr_page_limit', 'text', /first 50 scanned pages/],
   ['done', null, ' ', /No text/],
+  ['done', null, 'M\ufffdller', /UTF-8/],
   ['failed', null, null, /couldn’t be read/],
 ])(
   'describeExtraction words state=%s with reason=%s',
   (extractionState, extractionReason, extractedText, expected) => {
-    expect(describeExtraction({ kind: 'pdf', extractionState, extractionReason, extractedText })).toMatch(
+    expect(describeExtraction({ kind: 'file', extractionState, extractionReason, extractedText })).toMatch(
       expected,
     );
   },

@@ -421,3 +421,8 @@ describe('other files', () => {
     expect(await readRefusal('https://example.com/', null, sizeBytes)).toMatch(expectedMessage);
   });
 });
+
+test('refuses a table whose accented letters are in a legacy encoding', async () => {
+  const content = Buffer.from('title,url\nMünchen,https://example.com/\n', 'latin1');
+  await expect(readFile(content, 'export.csv')).rejects.toThrow('CSV UTF-8');
+});

@@ -4,7 +4,7 @@ import { UserFacingError } from '../errors';
 import { LIMITS, type SharedFile } from '../models';
 import type { FileService } from '../services';
 import { formatBytes } from '../text/byteSizes';
-import { decodeHtml, decodeText } from '../text/decodeText';
+import { decodeHtml, decodeUnicodeText } from '../text/decodeText';
 import type { BookmarkSource, RawBookmark, YieldPoint } from './bookmarkSource';
 import { findCsvHeader } from './findCsvHeader';
 import { type Bookmark, normalizeBookmarks } from './normalizeBookmarks';
@@ -32,6 +32,16 @@ async function readFileBytes(files: FileService, uri: string): Promise<Uint8Arra
   return files.readBytes(uri);
 }
 
+function decodeTable(bytes: Uint8Array): string {
+  try {
+    return decodeUnicodeText(bytes);
+  } catch {
+    throw new UserFacingError(
+      'This table isn’t saved as UTF-8, so its accented letters would be lost. Save it as “CSV UTF-8” and try again.',
+    );
+  }
+}
+
 async function readFileText(
   files: FileService,
   file: SharedFile,
@@ -39,7 +49,7 @@ async function readFileText(
   const bytes = await readFileBytes(files, file.uri);
   const { kind, mimeType } = detectFileType(bytes.subarray(0, SIGNATURE_BYTE_COUNT), file);
   const isTableFile = /csv|separated-values/.test(mimeType ?? '');
-  const decodeBytes = isTableFile ? decodeText : decodeHtml;
+  const decodeBytes = isTableFile ? decodeTable : decodeHtml;
   return { text: kind === 'file' ? decodeBytes(bytes).replace(/\r\n?/g, '\n') : '', isTableFile };
 }
 
