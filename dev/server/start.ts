@@ -4,9 +4,9 @@ import { runExpo } from './runExpo';
 
 /** Expo exits when it cannot open a browser, as on a Linux machine without a desktop. */
 function canOpenBrowser(): boolean {
-  const { BROWSER, DISPLAY, WAYLAND_DISPLAY, WSL_DISTRO_NAME } = process.env;
-  if (BROWSER || WSL_DISTRO_NAME || ['darwin', 'win32'].includes(process.platform)) return true;
-  return Boolean((DISPLAY || WAYLAND_DISPLAY) && which.sync('xdg-open', { nothrow: true }));
+  const { env, platform } = process;
+  if (env.BROWSER || env.WSL_DISTRO_NAME || ['darwin', 'win32'].includes(platform)) return true;
+  return Boolean((env.DISPLAY || env.WAYLAND_DISPLAY) && which.sync('xdg-open', { nothrow: true }));
 }
 
 void runExpo(

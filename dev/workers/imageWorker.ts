@@ -8,6 +8,11 @@ import { readBlob, writeBlob } from '../browser/opfs';
 import { BARCODE_READER_OPTIONS, convertReadResult } from '../recognition/barcodes';
 import { recognizeImageText } from '../recognition/recognizeText';
 
+export interface ImageWorker extends ImageService {
+  /** On the main thread, a canvas encodes only while the page is idle. */
+  writeJpeg(pixels: ImageData, targetUri: string): Promise<void>;
+}
+
 const VENDOR_URL = `${location.origin}/vendor`;
 
 /** Draws the image upright on white, scaled down to `shortEdgePixels`. */
@@ -25,6 +30,10 @@ async function drawImage(
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
   return context;
+}
+
+async function writeCanvas({ canvas }: OffscreenCanvasRenderingContext2D, targetUri: string): Promise<void> {
+  await writeBlob(targetUri, await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 }));
 }
 
 async function startOcrWorker(): Promise<OcrWorker> {
@@ -49,8 +58,12 @@ prepareZXingModule({ overrides: { locateFile: (name: string) => `${VENDOR_URL}/$
 
 expose({
   async createThumbnail(sourceUri, targetUri, shortEdgePixels) {
-    const { canvas } = await drawImage(sourceUri, shortEdgePixels);
-    await writeBlob(targetUri, await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.85 }));
+    await writeCanvas(await drawImage(sourceUri, shortEdgePixels), targetUri);
+  },
+  async writeJpeg(pixels, targetUri) {
+    const context = createCanvasContext(pixels.width, pixels.height);
+    context.putImageData(pixels, 0, 0);
+    await writeCanvas(context, targetUri);
   },
   async recognizeText(imageUri) {
     const { canvas } = await drawImage(imageUri);
@@ -62,4 +75,4 @@ expose({
     const pixels = context.getImageData(0, 0, context.canvas.width, context.canvas.height);
     return (await readBarcodes(pixels, BARCODE_READER_OPTIONS)).map(convertReadResult);
   },
-} satisfies ImageService);
+} satisfies ImageWorker);

@@ -2,23 +2,19 @@
 import { getDocument, GlobalWorkerOptions, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import type { PdfDocument } from '../../core/services';
 import { createCanvasContext } from '../browser/canvas';
-import { readBlob, writeBlob } from '../browser/opfs';
-import { forceImageSmoothing, openPdfDocument, type PageRenderer } from '../recognition/pdfText';
+import { readBlob } from '../browser/opfs';
+import { forceImageSmoothing, openPdfDocument } from '../recognition/pdfText';
+import type { ImageWorker } from './imageWorker';
 
 GlobalWorkerOptions.workerSrc = '/vendor/pdf.worker.min.mjs';
 
 const verbosity = VerbosityLevel.ERRORS;
 const worker = PDFWorker.create({ verbosity });
 
-const renderPage: PageRenderer = async (page, viewport, targetUri) => {
-  const context = createCanvasContext(Math.ceil(viewport.width), Math.ceil(viewport.height));
-  const { canvas } = context;
-  forceImageSmoothing(context);
-  await page.render({ canvas: canvas as unknown as HTMLCanvasElement, viewport }).promise;
-  await writeBlob(targetUri, await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.9 }));
-};
-
-export async function openDocument(uri: string): Promise<PdfDocument | 'locked'> {
+export async function openDocument(
+  uri: string,
+  writeJpeg: ImageWorker['writeJpeg'],
+): Promise<PdfDocument | 'locked'> {
   const loadingTask = getDocument({
     data: await (await readBlob(uri)).arrayBuffer(),
     cMapUrl: '/vendor/cmaps/',
@@ -29,5 +25,11 @@ export async function openDocument(uri: string): Promise<PdfDocument | 'locked'>
     verbosity,
     worker,
   });
-  return openPdfDocument(loadingTask, renderPage);
+  return openPdfDocument(loadingTask, async (page, viewport, targetUri) => {
+    const [width, height] = [Math.ceil(viewport.width), Math.ceil(viewport.height)];
+    const context = createCanvasContext(width, height);
+    forceImageSmoothing(context);
+    await page.render({ canvas: context.canvas as unknown as HTMLCanvasElement, viewport }).promise;
+    await writeJpeg(context.getImageData(0, 0, width, height), targetUri);
+  });
 }
