@@ -1,10 +1,10 @@
-// The browser stand-ins for SQLite and files: reloads, a second tab, file URIs and staged data.
+// The browser's stand-in services (SQLite, files, PDF rendering) and the harness's own error check.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openDatabase } from '../core/db/database';
 import { createNodeSqlite } from '../dev/node/sqlite';
 import { stageDataDirectory } from '../dev/server/stageData';
-import { createFile, createImageFile, expect, getButton, getEntryRows, test } from './support';
+import { createFile, createImageFile, createPdfFile, expect, getButton, getEntryRows, test } from './support';
 
 test('rows and files survive rapid reloads and a forced reload', async ({ app, page, context }) => {
   await app.seedItems([{ status: 'library', files: [createImageFile('kept.png')] }]);
@@ -81,4 +81,46 @@ test('a data directory from Node replaces the database', async ({ app, page, bas
     { title: 'Staged' },
   ]);
   expect(await app.listStoredFiles()).toEqual(['documents/items/1/original.txt']);
+});
+
+test('a recreated database is empty and keeps new rows over a reload', async ({ app, page }) => {
+  await app.seedItems([{ text: 'Deleted' }]);
+  await app.waitForJobs();
+  await page.evaluate(async () =>
+    (await window.tagnook.getRuntime()).context.database.recreateDatabase(async () => undefined),
+  );
+  await app.seedItems([{ text: 'Kept' }]);
+  await app.openApp();
+  expect(await app.queryRows('SELECT title FROM item')).toEqual([{ title: 'Kept' }]);
+});
+
+test('the rendered first page of a PDF is legible', async ({ app, page }) => {
+  const [itemId] = await app.seedItems([
+    { files: [createPdfFile('lease.pdf', 'The deposit is refundable')] },
+  ]);
+  await app.waitForJobs();
+  const text = await page.evaluate((id) => {
+    const { files, images } = window.tagnook.services;
+    return images.recognizeText(`${files.documentDirectory}/items/${id}/first-page.jpg`);
+  }, itemId);
+  expect(text).toContain('The deposit is refundable');
+});
+
+test('warnings, uncaught errors and requests to another origin are recorded', async ({
+  page,
+  baseURL,
+  browserErrors,
+}) => {
+  await page.goto('/staging.html');
+  // The test server itself, under another host name.
+  const otherOriginUrl = `http://localhost:${new URL(baseURL).port}/`;
+  await page.evaluate(async (url) => {
+    console.warn('sample warning');
+    void Promise.reject(new Error('sample rejection'));
+    await fetch(url, { mode: 'no-cors' });
+  }, otherOriginUrl);
+  await expect.poll(() => browserErrors.length).toBe(3);
+  expect(browserErrors.splice(0).sort()).toEqual(
+    [otherOriginUrl, 'sample rejection', 'sample warning'].map((text) => expect.stringContaining(text)),
+  );
 });
