@@ -31,7 +31,7 @@ export async function visitEveryScreen(
   await openTab(page, 'Workspace');
 
   await app.loadSampleLibrary();
-  await app.waitForJobs();
+  await app.runJobs();
   await visitScreen('workspace', /^\d\d items$/);
   await tapButton(/^Sort/);
   await visitScreen('sort-sheet', 'Sort by', 'Close');
