@@ -4,7 +4,16 @@ import { join } from 'node:path';
 import { openDatabase } from '../core/db/database';
 import { createNodeSqlite } from '../dev/node/sqlite';
 import { stageDataDirectory } from '../dev/server/stageData';
-import { createFile, createImageFile, createPdfFile, expect, getButton, getEntryRows, test } from './support';
+import {
+  createFile,
+  createImageFile,
+  createPdfFile,
+  expect,
+  getButton,
+  getEntryRows,
+  longPressElement,
+  test,
+} from './support';
 
 test('rows and files survive rapid reloads and a forced reload', async ({ app, page, context }) => {
   await app.seedItems([{ status: 'library', files: [createImageFile('kept.png')] }]);
@@ -123,4 +132,17 @@ test('warnings, uncaught errors and requests to another origin are recorded', as
   expect(browserErrors.splice(0).sort()).toEqual(
     [otherOriginUrl, 'sample rejection', 'sample warning'].map((text) => expect.stringContaining(text)),
   );
+});
+
+test('a long press ends without a click', async ({ app: _app, page }) => {
+  const heading = page.getByText('Nothing saved yet');
+  const clicks = await page.evaluateHandle(() => {
+    const events = [];
+    window.addEventListener('click', (event) => events.push(event.type), { capture: true });
+    return events;
+  });
+  await longPressElement(heading);
+  await getButton(page, 'Add').tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  expect(await clicks.jsonValue()).toEqual(['click']);
 });
