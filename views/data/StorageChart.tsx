@@ -4,10 +4,10 @@ import { Notice } from '../../components/Notice';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { SCREEN_PADDING } from '../../constants/layout';
+import { CHART_COLORS } from '../../constants/theme';
 import type { ItemKind, TagColor } from '../../core/models';
 import type { StorageUsage } from '../../core/storage/storageUsage';
 import { formatBytes } from '../../core/text/byteSizes';
-import { useTagColors } from '../../hooks/usePalette';
 import { useStorageUsage } from '../../hooks/useStorageUsage';
 import { formatNumber } from '../../utils/formatCount';
 
@@ -29,15 +29,14 @@ const KIND_STYLES: Record<ItemKind, Pick<Segment, 'label' | 'color'>> = {
 function getSegments({ kinds, indexBytes, cacheBytes }: StorageUsage): Segment[] {
   const segments: Segment[] = [
     ...kinds.map(({ kind, ...usage }) => ({ ...KIND_STYLES[kind], ...usage })),
-    { label: 'Search index', color: 'pink', sizeBytes: indexBytes },
-    { label: 'Temporary copies', color: 'gray', sizeBytes: cacheBytes },
+    { label: 'Search index', color: 'gray', sizeBytes: indexBytes },
+    { label: 'Temporary copies', color: 'teal', sizeBytes: cacheBytes },
   ];
   return segments.filter(({ sizeBytes, itemCount }) => sizeBytes > 0 || Boolean(itemCount));
 }
 
 export function StorageChart(): ReactElement {
   const { data: usage, isError, refetch } = useStorageUsage();
-  const colors = useTagColors();
   const segments = usage ? getSegments(usage) : [];
   if (isError) {
     const action = { label: 'Try again', onPress: () => refetch() };
@@ -65,7 +64,7 @@ export function StorageChart(): ReactElement {
               height={10}
               minWidth={3}
               flexGrow={Math.round((1000 * sizeBytes) / usage.totalBytes)}
-              backgroundColor={colors[color].text}
+              backgroundColor={CHART_COLORS[color]}
             />
           ))}
       </Row>
@@ -73,7 +72,7 @@ export function StorageChart(): ReactElement {
         <Column role="list" aria-label="Storage by kind" gap={6}>
           {segments.map(({ label, color, sizeBytes, itemCount }) => (
             <Row key={label} role="listitem" gap={8}>
-              <Column width={10} height={10} borderRadius={5} backgroundColor={colors[color].text} />
+              <Column width={10} height={10} borderRadius={5} backgroundColor={CHART_COLORS[color]} />
               <Text variant="meta" color="$text" flex={1}>
                 {label}
                 {itemCount !== undefined && <Text variant="meta"> · {formatNumber(itemCount)}</Text>}
