@@ -1,13 +1,14 @@
 // The frame of every screen: background, top bar, scrolling body and bottom bar, clear of the system's insets.
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLEX_FILL, SCREEN_PADDING } from '../constants/layout';
+import { FLEX_FILL, SCREEN_PADDING, TOP_BAR_HEIGHT } from '../constants/layout';
 import type { ColorName } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { usePalette } from '../hooks/usePalette';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { IconButton } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { InertView } from './InertView';
@@ -46,7 +47,7 @@ export function TopBar({ children }: PropsWithChildren): ReactElement {
 /** The first line of a top bar. */
 export function TopBarRow({ children }: PropsWithChildren): ReactElement {
   return (
-    <Row minHeight={56} paddingHorizontal={6}>
+    <Row minHeight={TOP_BAR_HEIGHT} paddingHorizontal={6}>
       {children}
     </Row>
   );
@@ -90,8 +91,11 @@ export function StackHeader({ title, children }: PropsWithChildren<{ title: stri
 
 export function ScreenBody({ children }: PropsWithChildren): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + 32;
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToFocusedInput(() => scrollRef.current);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ padding: SCREEN_PADDING, paddingBottom, gap: 16 }}
     >

@@ -1,5 +1,5 @@
 // Text inputs: the bare input, the filled frame around it, and the two together with a label and an error.
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { FONT_FAMILIES } from '../constants/fonts';
 import { CONTROL_HEIGHT, CONTROL_RADIUS } from '../constants/layout';
@@ -17,13 +17,23 @@ const INPUT_STYLE: TextStyle = {
   padding: 0,
 };
 
-export function Input({ style, ...props }: InputProps): ReactElement {
+export function Input({ style, value, onChangeText, ...props }: InputProps): ReactElement {
   const palette = usePalette();
+  // Inside a Portal, `value` arrives one commit late. Showing the typed text for that commit keeps React Native
+  // from writing the old text back to the native field, which would end an IME composition.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  // eslint-disable-next-line react-hooks/set-state-in-effect -- The state is meant to last exactly one commit.
+  useLayoutEffect(() => setTypedText(null), [typedText]);
   return (
     <TextInput
       placeholderTextColor={palette.secondaryText}
       cursorColor={palette.accent}
       {...props}
+      value={typedText ?? value}
+      onChangeText={(text) => {
+        setTypedText(text);
+        onChangeText?.(text);
+      }}
       style={[INPUT_STYLE, { color: palette.text }, style]}
     />
   );

@@ -109,3 +109,14 @@ test('a batch that meets the tag limit reports what it left out', async ({ app, 
   );
   await expectStoredTags(app, { Full: createNames('tag', 20), Empty: ['extra'] });
 });
+
+test('a held Backspace stops at the start of the typed text', async ({ app, page }) => {
+  await seedLibrary(app, { Sample: ['kept'] });
+  await getEntryRow(page, 'Sample').tap();
+  await expect(getButton(page, 'Remove tag kept')).toBeVisible();
+  await getTagField(page).fill('ab');
+  await page.clock.setFixedTime(Date.now());
+  for (let repeatCount = 0; repeatCount < 5; repeatCount++) await page.keyboard.down('Backspace');
+  await getTagField(page).fill('next,');
+  await expectStoredTags(app, { Sample: ['kept', 'next'] });
+});

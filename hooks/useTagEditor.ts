@@ -1,6 +1,6 @@
 // The state and rules of the tag editor, for one item or many. Every change is saved at once.
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { LIMITS, type Tag } from '../core/models';
 import { listTagCompletions, type TagCompletion } from '../core/tags/tagCompletions';
 import { addTags, removeTags } from '../core/tags/tagItems';
@@ -16,6 +16,10 @@ import { describeTagLimits, TAG_LENGTH_MESSAGE } from '../utils/describeTagLimit
 import { quoteNames } from '../utils/quoteNames';
 import { useRuntime } from './useRuntime';
 import type { UndoableChange } from './useUndo';
+
+// A held Backspace must stop at the start of the text. Keyboards repeat after a delay, then at a shorter interval.
+const KEY_REPEAT_DELAY_MS = 600;
+const KEY_REPEAT_INTERVAL_MS = 200;
 
 export interface TagEditorState {
   text: string;
@@ -43,6 +47,7 @@ export function useTagEditor(
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [addedNames, setAddedNames] = useState<readonly string[]>([]);
+  const keyRepeatDeadline = useRef(0);
   const { data: tags = [] } = useQuery({
     // With the first item's id second in the key, the ranking is read again when that item's text arrives.
     queryKey: ['tagCompletions', ...itemIds],
@@ -88,6 +93,7 @@ export function useTagEditor(
     });
 
   function changeText(nextText: string): void {
+    if (nextText.length < text.length) keyRepeatDeadline.current = Date.now() + KEY_REPEAT_DELAY_MS;
     if (TAG_SEPARATOR_PATTERN.test(nextText)) return void addNames(parseTagNames(nextText));
     const isTooLong = parseTagNames(nextText).some(isTagNameTooLong);
     setErrorMessage(isTooLong ? TAG_LENGTH_MESSAGE : null);
@@ -110,7 +116,9 @@ export function useTagEditor(
     toggleTag: (tag) => (tag.coverage === 'all' ? removeTag(tag) : addNames([tag.name])),
     removeLastTag() {
       const lastTag = chosenTags.at(-1);
-      if (text === '' && lastTag) void removeTag(lastTag);
+      const isKeyRepeat = Date.now() < keyRepeatDeadline.current;
+      keyRepeatDeadline.current = Math.max(keyRepeatDeadline.current, Date.now() + KEY_REPEAT_INTERVAL_MS);
+      if (text === '' && lastTag && !isKeyRepeat) void removeTag(lastTag);
     },
   };
 }

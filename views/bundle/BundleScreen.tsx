@@ -1,6 +1,6 @@
 // Bundle detail: its title, the tags that all members share, and the members.
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AutosavedField } from '../../components/AutosavedField';
 import { Button, IconButton } from '../../components/Button';
@@ -13,10 +13,11 @@ import { TagSection } from '../../components/tags/TagSection';
 import { Text } from '../../components/Text';
 import { SCREEN_PADDING } from '../../constants/layout';
 import type { ScreenProps } from '../../constants/routes';
-import type { Bundle } from '../../core/models';
+import type { Bundle, Entry } from '../../core/models';
 import { requestConfirmation } from '../../hooks/useConfirmation';
 import { useBundleMembers, useEntry } from '../../hooks/useEntries';
 import { useItemActions } from '../../hooks/useItemActions';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { formatCount } from '../../utils/formatCount';
 import { formatDateTime } from '../../utils/formatDate';
 import { MemberRow } from './MemberRow';
@@ -62,6 +63,8 @@ export function BundleScreen({ route }: ScreenProps<'Bundle'>): ReactElement {
   const members = useBundleMembers(bundleId) ?? [];
   const { shareItems, confirmDeletion } = useItemActions();
   const { bottom } = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Entry>>(null);
+  useScrollToFocusedInput(() => listRef.current?.getNativeScrollRef());
   if (query.data?.type !== 'bundle') return <PendingScreen title="Bundle" query={query} />;
   const { bundle } = query.data;
   return (
@@ -81,6 +84,7 @@ export function BundleScreen({ route }: ScreenProps<'Bundle'>): ReactElement {
         />
       </StackHeader>
       <FlashList
+        ref={listRef}
         data={members}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
