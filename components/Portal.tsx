@@ -31,9 +31,10 @@ export function PortalHost({ children }: PropsWithChildren): ReactElement {
       </InertView>
       {[...layers].map(([id, content], index) => (
         <InertView key={id} isInert={index < layers.size - 1} style={ABSOLUTE_FILL}>
-          <DoubleTapGuard style={FLEX_FILL}>{content}</DoubleTapGuard>
+          {content}
         </InertView>
       ))}
+      <DoubleTapGuard key={layers.size} />
     </>
   );
 }

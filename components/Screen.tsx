@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FLEX_FILL, SCREEN_PADDING, TOP_BAR_HEIGHT } from '../constants/layout';
+import { SCREEN_PADDING, TOP_BAR_HEIGHT } from '../constants/layout';
 import type { ColorName } from '../constants/theme';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
@@ -26,7 +26,8 @@ export function Screen({
       isInert={!useIsFocused()}
       style={{ flex: 1, backgroundColor, paddingLeft: left, paddingRight: right }}
     >
-      <DoubleTapGuard style={FLEX_FILL}>{children}</DoubleTapGuard>
+      {children}
+      <DoubleTapGuard />
     </InertView>
   );
 }

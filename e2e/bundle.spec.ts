@@ -30,9 +30,11 @@ test('is renamed, tagged, shared and moved with all its members', async ({ app, 
 
 test('its title follows its members, and it goes with the last one', async ({ app, page }) => {
   await getButton(page, 'Remove a.txt from bundle').tap();
+  await tapSheetButton(page, 'Remove');
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('b.txt +1');
   await page.getByRole('button', { name: /^b\.txt/ }).tap();
   await getButton(page, 'Remove from bundle').tap();
+  await tapSheetButton(page, 'Remove');
   await getButton(page, 'Back').tap();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('c.txt');
   await page.getByRole('button', { name: /^c\.txt/ }).tap();

@@ -90,7 +90,7 @@ test('a batch shows all, some or none per tag, toggles it for all, and is undone
   await getTagRow('both').tap();
   await expect(getTagRow('both')).toHaveAttribute('aria-checked', 'false');
   await getTagField(page).fill('typed');
-  await tapSheetButton(page, 'Done');
+  await tapSheetButton(page, 'Close');
   await expectStoredTags(app, { ...initialTags, Alpha: ['one', 'typed'], Beta: ['one', 'typed'] });
   await getButton(page, 'Undo').tap();
   await expectStoredTags(app, initialTags);
@@ -119,4 +119,20 @@ test('a held Backspace stops at the start of the typed text', async ({ app, page
   for (let repeatCount = 0; repeatCount < 5; repeatCount++) await page.keyboard.down('Backspace');
   await getTagField(page).fill('next,');
   await expectStoredTags(app, { Sample: ['kept', 'next'] });
+});
+
+test('completions in view stay where they are after a tap, and a second tap removes the tag', async ({
+  app,
+  page,
+}) => {
+  await seedLibrary(app, { First: ['oldest', 'newest'], Second: ['middle'], Third: ['newest'], Sample: [] });
+  await getEntryRow(page, 'Sample').tap();
+  const getOffset = async (name: string) =>
+    Math.round((await getButton(page, `Add tag ${name}`).boundingBox()).x);
+  const initialOffsets = [await getOffset('middle'), await getOffset('oldest')];
+  await getButton(page, 'Add tag newest').tap();
+  await expect(page.getByRole('checkbox', { name: 'newest' })).toBeChecked();
+  expect([await getOffset('middle'), await getOffset('oldest')]).toEqual(initialOffsets);
+  await page.getByRole('checkbox', { name: 'newest' }).tap();
+  await expect(getButton(page, 'Add tag newest')).toBeVisible();
 });

@@ -25,7 +25,8 @@ export interface ItemActions {
   confirmMerge(duplicateItemIds: readonly string[]): Promise<void>;
   updateItem(itemId: string, changes: { title?: string; note?: string }): Promise<void>;
   renameBundle(bundleId: string, title: string): Promise<void>;
-  removeFromBundle(itemIds: readonly string[]): Promise<void>;
+  /** Takes one member, or all of them, out of their bundle. */
+  confirmUngrouping(itemIds: readonly string[]): Promise<void>;
   retryExtraction(itemId: string): Promise<void>;
   openItem(itemId: string): Promise<void>;
   shareItems(itemIds: readonly string[]): Promise<void>;
@@ -67,9 +68,21 @@ function createItemActions({ context, services }: Runtime): ItemActions {
     },
     updateItem: (itemId, changes) => updateItem(context, itemId, changes),
     renameBundle: (bundleId, title) => renameBundle(context, bundleId, title),
-    async removeFromBundle(itemIds) {
-      await removeFromBundle(context, itemIds);
-      showToast(`${formatCount(itemIds.length, 'item')} taken out of the bundle`);
+    async confirmUngrouping(itemIds) {
+      const isConfirmed = await requestConfirmation(
+        itemIds.length === 1
+          ? {
+              title: 'Remove from the bundle?',
+              message: 'The item gets its own row and keeps its tags. It can’t be put back.',
+              confirmLabel: 'Remove',
+            }
+          : {
+              title: 'Ungroup this bundle?',
+              message: 'Each item gets its own row and keeps its tags. They can’t be grouped again.',
+              confirmLabel: 'Ungroup',
+            },
+      );
+      if (isConfirmed) await removeFromBundle(context, itemIds);
     },
     retryExtraction: (itemId) => retryExtraction(context, itemId),
     openItem: (itemId) => openItem(context, services.externalApps, itemId),

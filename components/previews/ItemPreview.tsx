@@ -58,11 +58,13 @@ function DocumentCard({ item }: { item: ItemDetail }): ReactElement {
         <Row gap={12}>
           <ItemTile item={item} size={52} />
           <Column flex={1}>
-            <Text variant="strong" numberOfLines={1}>
-              {getTypeLabel(item)}
+            <Text variant="title" numberOfLines={3}>
+              {item.title}
             </Text>
-            <Text variant="meta" numberOfLines={2}>
-              {isLink ? item.uri : formatBytes(item.sizeBytes ?? 0)}
+            <Text variant="meta" numberOfLines={1}>
+              {isLink
+                ? item.uri.replace(/^https?:\/\/(www\.)?/i, '')
+                : `${getTypeLabel(item)} · ${formatBytes(item.sizeBytes ?? 0)}`}
             </Text>
           </Column>
           <Icon name="open-outline" size={18} color="secondaryText" />

@@ -2,6 +2,7 @@
 import { type ReactElement, useRef } from 'react';
 import { FLEX_FILL } from '../../constants/layout';
 import type { UndoStep } from '../../core/undo/undoSteps';
+import { usePinnedOrder } from '../../hooks/usePinnedOrder';
 import { useTagEditor } from '../../hooks/useTagEditor';
 import { formatCount } from '../../utils/formatCount';
 import { Button } from '../Button';
@@ -10,6 +11,7 @@ import { Column } from '../Stack';
 import { TagInput } from '../tags/TagInput';
 import { TagList, TagRow } from '../tags/TagList';
 
+const PINNED_ROW_COUNT = 8;
 const COVERAGE_APPEARANCES = {
   all: { rank: 0, checkState: true, detail: 'All' },
   some: { rank: 0, checkState: 'mixed', detail: 'Some' },
@@ -26,13 +28,14 @@ interface BatchTagSheetProps {
 export function BatchTagSheet({ itemIds, onClose, onMove }: BatchTagSheetProps): ReactElement {
   const undoSteps = useRef<UndoStep[]>([]);
   const editor = useTagEditor(itemIds, (change) => undoSteps.current.push(...change.undoSteps));
-  const tags =
+  const rankedTags =
     editor.text === ''
       ? [...editor.matchingTags].sort(
           (first, second) =>
             COVERAGE_APPEARANCES[first.coverage].rank - COVERAGE_APPEARANCES[second.coverage].rank,
         )
       : editor.matchingTags;
+  const { tags, toggleTag } = usePinnedOrder(editor, rankedTags, PINNED_ROW_COUNT);
   const closeSheet = (): void => onClose(undoSteps.current);
 
   async function submitAndRun(callback: () => unknown): Promise<void> {
@@ -40,7 +43,11 @@ export function BatchTagSheet({ itemIds, onClose, onMove }: BatchTagSheetProps):
   }
 
   return (
-    <Sheet title={`Tag ${formatCount(itemIds.length, 'item')}`} hasList onClose={closeSheet}>
+    <Sheet
+      title={`Tag ${formatCount(itemIds.length, 'item')}`}
+      hasList
+      onClose={() => submitAndRun(closeSheet)}
+    >
       <Column gap={8} paddingHorizontal={SHEET_PADDING} paddingBottom={8}>
         <TagInput editor={editor} />
         {editor.newTagName !== null && (
@@ -54,9 +61,7 @@ export function BatchTagSheet({ itemIds, onClose, onMove }: BatchTagSheetProps):
         }
         renderTag={(tag) => {
           const { checkState, detail } = COVERAGE_APPEARANCES[tag.coverage];
-          return (
-            <TagRow tag={tag} checkState={checkState} detail={detail} onPress={() => editor.toggleTag(tag)} />
-          );
+          return <TagRow tag={tag} checkState={checkState} detail={detail} onPress={() => toggleTag(tag)} />;
         }}
       />
       <SheetFooter>

@@ -14,7 +14,6 @@ import { Text } from '../../components/Text';
 import { SCREEN_PADDING } from '../../constants/layout';
 import type { ScreenProps } from '../../constants/routes';
 import type { Bundle, Entry } from '../../core/models';
-import { requestConfirmation } from '../../hooks/useConfirmation';
 import { useBundleMembers, useEntry } from '../../hooks/useEntries';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
@@ -23,17 +22,8 @@ import { formatDateTime } from '../../utils/formatDate';
 import { MemberRow } from './MemberRow';
 
 function BundleFields({ bundle }: { bundle: Bundle }): ReactElement {
-  const { renameBundle, removeFromBundle } = useItemActions();
+  const { renameBundle, confirmUngrouping } = useItemActions();
   const { memberIds } = bundle;
-
-  async function confirmUngrouping(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Ungroup this bundle?',
-      message: 'Each item gets its own row and keeps its tags. They can’t be grouped again.',
-      confirmLabel: 'Ungroup',
-    });
-    if (isConfirmed) await removeFromBundle(memberIds);
-  }
 
   return (
     <Column gap={16}>
@@ -51,7 +41,7 @@ function BundleFields({ bundle }: { bundle: Bundle }): ReactElement {
         <Text variant="chip" color="$secondaryText" role="heading" aria-level={2} flex={1}>
           {formatCount(memberIds.length, 'item')}
         </Text>
-        <Button label="Ungroup" tone="plain" onPress={confirmUngrouping} />
+        <Button label="Ungroup" tone="plain" onPress={() => confirmUngrouping(memberIds)} />
       </Row>
     </Column>
   );

@@ -21,7 +21,7 @@ export function MemberRow({
   isLast: boolean;
 }): ReactElement {
   const openEntry = useOpenEntry();
-  const { removeFromBundle } = useItemActions();
+  const { confirmUngrouping } = useItemActions();
   const { width } = useSafeAreaFrame();
   const topRadius = isFirst ? CARD_RADIUS : 0;
   const bottomRadius = isLast ? CARD_RADIUS : 0;
@@ -41,7 +41,7 @@ export function MemberRow({
         label={`Remove ${describeEntry(entry).title} from bundle`}
         icon="remove"
         tone="input"
-        onPress={() => removeFromBundle(entry.itemIds)}
+        onPress={() => confirmUngrouping(entry.itemIds)}
       />
     </Row>
   );

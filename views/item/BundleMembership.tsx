@@ -13,7 +13,7 @@ export function BundleMembership({
   item: Item;
 }): ReactElement | null {
   const navigation = useAppNavigation();
-  const { removeFromBundle } = useItemActions();
+  const { confirmUngrouping } = useItemActions();
   if (bundleId === null || bundleTitle === null) return null;
   return (
     <Section title="Bundle">
@@ -28,7 +28,7 @@ export function BundleMembership({
         iconFill="input"
         label="Remove from bundle"
         trailing={null}
-        onPress={() => removeFromBundle([id])}
+        onPress={() => confirmUngrouping([id])}
       />
     </Section>
   );

@@ -91,12 +91,13 @@ export function ReviewEntry({
         )}
         <TagEditor editor={editor} lineCount={isKeyboardVisible ? 1 : restingLineCount} hasFixedHeight />
       </Column>
-      <DoubleTapGuard>
+      <Column>
         <BottomBar>
           <Button label="Skip" tone="input" style={FLEX_FILL} onPress={() => session.skipEntry(id)} />
           <Button label="Keep" icon="checkmark" tone="confirm" style={{ flex: 2 }} onPress={keepEntry} />
         </BottomBar>
-      </DoubleTapGuard>
+        <DoubleTapGuard />
+      </Column>
     </>
   );
 }

@@ -1,5 +1,5 @@
 // The queue, one entry at a time.
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Button, IconButton } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { PendingScreen } from '../../components/PendingScreen';
@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useQueueReferences } from '../../hooks/useEntries';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useReviewSession } from '../../hooks/useReviewSession';
+import { hideToast } from '../../hooks/useToast';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 import { ReviewEntry } from './ReviewEntry';
 
@@ -62,5 +63,7 @@ function ReviewSteps({ queue }: { queue: readonly EntryReference[] }): ReactElem
 
 export function ReviewScreen(): ReactElement {
   const query = useQueueReferences();
+  // A toast from the previous screen would cover the tags.
+  useEffect(() => hideToast(), []);
   return query.data ? <ReviewSteps queue={query.data} /> : <PendingScreen title="Review" query={query} />;
 }
