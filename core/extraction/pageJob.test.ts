@@ -1,5 +1,4 @@
 import { openTestCore } from '../../tests/support/testCore';
-import { getItemDetail } from '../items/readItems';
 import { updateItem } from '../items/updateItem';
 import { setPreference } from '../preferences';
 
@@ -22,7 +21,7 @@ async function captureLink(handleRequest, url = PAGE_URL) {
   async function runPageJob() {
     await core.runJobs();
     return {
-      ...(await getItemDetail(core.context, id)),
+      ...(await core.getItem(id)),
       requestedUrls: core.network.requests.map((request) => request.url),
     };
   }
@@ -58,6 +57,11 @@ test.each([
     'an XML declaration',
     '<?xml version="1.0" encoding="koi8-r"?><title>\xe2\xc9\xcc\xc5\xd4</title>',
     'application/xhtml+xml',
+  ],
+  [
+    'a meta element outside comments and scripts',
+    '<!-- <meta charset=gbk> --><script>write("<meta charset=big5>")</script><meta charset=koi8-r><title>\xe2\xc9\xcc\xc5\xd4</title>',
+    'text/html',
   ],
   ['a byte-order mark', Buffer.from('\ufeff<title>Билет</title>', 'utf16le'), 'text/html; charset=latin1'],
   ['the UTF-8 default', Buffer.from('<title>Билет</title>'), ''],
@@ -99,6 +103,11 @@ test('accepts a title that only starts like a challenge', async () => {
   );
 });
 
+test('recognizes HTML with another content type after an XML declaration and a comment', async () => {
+  const body = '<?xml version="1.0"?>\n<!-- cached -->\n<html><title>Soup</title>';
+  expect((await fetchLink(() => createPage(body, { 'content-type': 'application/xml' }))).title).toBe('Soup');
+});
+
 test('requests an http: link over https:, without credentials or fragment', async () => {
   const uri = 'http://name:secret@example.com/page#part';
   expect(await fetchLink(() => createPage('<title>Soup</title>'), uri)).toMatchObject({
@@ -129,6 +138,7 @@ test('takes the title from a page past the size limit', async () => {
 
 test.each([
   ['text/html', '<title>Cut of', { extractionState: 'done', extractedText: null }],
+  ['text/html', '<title>\u200b\u200e</title>Soup', { extractionState: 'done', extractedText: 'Soup' }],
   ['text/plain', 'Use <title>x</title>', { extractionState: 'done', extractedText: 'Use <title>x</title>' }],
   [
     'application/pdf',

@@ -3,7 +3,6 @@ import { fileURLToPath } from 'node:url';
 import { extractFile } from '../../tests/extraction/extractFile';
 import { openTestCore } from '../../tests/support/testCore';
 import { deleteItems } from '../items/deleteItems';
-import { getItemDetail } from '../items/readItems';
 import { retryExtraction } from '../jobs/jobQueue';
 import { LIMITS } from '../models';
 
@@ -98,7 +97,7 @@ test('keeps the readable pages after three failed attempts, and completes on a r
   engines.images.recognizeText.mockResolvedValue('Deposit 4471');
   await retryExtraction(core.context, item.id);
   await core.runJobs();
-  expect(await getItemDetail(core.context, item.id)).toMatchObject({
+  expect(await core.getItem(item.id)).toMatchObject({
     extractionState: 'done',
     extractedText: `Deposit 4471\n\n${LAYER_TEXT}`,
   });

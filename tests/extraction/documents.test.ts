@@ -1,6 +1,5 @@
 import { readFileSync, rmSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { getItemDetail } from '../../core/items/readItems';
 import { LIMITS } from '../../core/models';
 import { openTestCore } from '../support/testCore';
 import {
@@ -53,6 +52,12 @@ const EMAIL = [
   '--part--',
 ].join('\r\n');
 const EMAIL_TEXT = 'Fähre\nHarbour Ferries <tickets@example.com>\n\nБилет 4471\n\nticket.pdf';
+const ALTERNATIVES_EMAIL = [
+  'Subject: Voucher\nContent-Type: multipart/alternative; boundary=part\n',
+  '--part\nContent-Type: text/plain\n\nEnjoy your *trip* <https://example.com/track>\nCode ZX4471',
+  '--part\nContent-Type: text/html\n\nEnjoy your <b>trip</b><img src="code.png">',
+  '--part--',
+].join('\n');
 const PASS_TEXT = 'Harbour Ferries\nDeck: 7';
 const LEASE = createDocx(createParagraph('Lease'));
 
@@ -97,6 +102,24 @@ test.each([
   ['utf-16.eml', encodeUtf16(EMAIL), EMAIL_TEXT],
   ['carriage-returns.eml', EMAIL.replaceAll('\n', ''), EMAIL_TEXT],
   ['plain.eml', 'Subject: Keys\n\nUnder the mat', 'Keys\n\nUnder the mat'],
+  ['alternatives.eml', ALTERNATIVES_EMAIL, 'Voucher\n\nEnjoy your trip\n\nCode ZX4471'],
+  ['text-named.eml', 'Note: buy milk\nand eggs', 'Note: buy milk\nand eggs'],
+  ['ledger.txt', 'Received: from Anna\nPaid: rent\n\nMarch', 'Received: from Anna\nPaid: rent\n\nMarch'],
+  ['about-html.txt', '<html> is the root, <script> is code', '<html> is the root, <script> is code'],
+  ['unclosed-tags.html', `${'<p><font size=2>'.repeat(5000)}Ending`, 'Ending'],
+  [
+    'line-break.pkpass',
+    createZip({ 'pass.json': '{"description": "Deck 7\r\nCabin 12"}' }),
+    'Deck 7\nCabin 12',
+  ],
+  [
+    'escapes.pkpass',
+    createZip({
+      'pass.json': '{"description": "key"}',
+      'de.lproj/pass.strings': '/* Boat */ "key" = "F\\U00e4hre";',
+    }),
+    'Fähre',
+  ],
   ['ferry.pkpass', createPass('TICKET-4471'), PASS_TEXT],
   ['docx-named.pdf', LEASE, 'Lease'],
   ['docx-named.txt', LEASE, 'Lease'],
@@ -150,7 +173,7 @@ test.each([
     await core.captureFile('next', 'Locker 4471');
     const { id } = await core.captureFile(name, content);
     await core.runJobs();
-    const item = await getItemDetail(core.context, id);
+    const item = await core.getItem(id);
     expect(item).toMatchObject({ extractionState, extractionReason });
     expect(readFileSync(fileURLToPath(item.fileUri)).equals(Buffer.from(content))).toBe(true);
     expect(await core.listTitles({ text: name })).toEqual([name]);
@@ -161,9 +184,9 @@ test.each([
 test('reports a missing file', async () => {
   const core = await openTestCore();
   const { id } = await core.captureFile('note.txt', 'Locker 4471');
-  rmSync(fileURLToPath((await getItemDetail(core.context, id)).fileUri));
+  rmSync(fileURLToPath((await core.getItem(id)).fileUri));
   await core.runJobs();
-  expect(await getItemDetail(core.context, id)).toMatchObject({
+  expect(await core.getItem(id)).toMatchObject({
     extractionState: 'failed',
     extractionReason: 'file_missing',
   });

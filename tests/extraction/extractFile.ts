@@ -1,5 +1,4 @@
 // Captures one file, runs its jobs and returns the stored result.
-import { getItemDetail } from '../../core/items/readItems';
 import type { CoreServices } from '../../core/services';
 import { openTestCore } from '../support/testCore';
 
@@ -11,5 +10,5 @@ export async function extractFile(
   const core = await openTestCore(overrides);
   const { id } = await core.captureFile(name, content);
   await core.runJobs();
-  return { ...(await getItemDetail(core.context, id)), core };
+  return { ...(await core.getItem(id)), core };
 }

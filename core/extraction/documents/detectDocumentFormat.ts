@@ -12,6 +12,9 @@ const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x19]/g;
 // About 8% of compressed data, and more of other binary data, decodes to such characters.
 const MAX_CONTROL_CHARACTER_RATIO = 0.02;
 const EMAIL_TYPE_PATTERN = /^(message\/rfc822|multipart\/related|application\/x-mimearchive)$/;
+const EMAIL_HEADER_PATTERN =
+  /^(from|to|subject|received|mime-version|content-type|dkim-signature|(arc|x)-[\w-]+):/im;
+const TRANSPORT_HEADER_PATTERN = /^(mime-version: 1\.0|message-id: <|received: (from|by) \S+[.:]\w)/im;
 
 function isBinary(text: string): boolean {
   return (
@@ -20,10 +23,17 @@ function isBinary(text: string): boolean {
   );
 }
 
-function hasEmailHeaders(text: string): boolean {
-  const [headers = ''] = text.split(/\r?\n\r?\n/, 1);
-  return (
-    /^[\w-]+:/.test(headers) && /^(mime-version: 1\.0|message-id: <|received: (from|by) )/im.test(headers)
+/** Without a declared type, only a transport header tells a message from a list of notes. */
+function isEmail(text: string, mimeType: string | null): boolean {
+  const [headers = ''] = text.trimStart().split(/\r?\n\r?\n/, 1);
+  if (EMAIL_TYPE_PATTERN.test(mimeType ?? ''))
+    return /^(From |[\w-]+:)/.test(headers) && EMAIL_HEADER_PATTERN.test(headers);
+  return /^[\w-]+:/.test(headers) && TRANSPORT_HEADER_PATTERN.test(headers);
+}
+
+function hasHtmlRoot(text: string): boolean {
+  return /^\s*<(!doctype html[\s>]|html(\s[^>]*)?>\s*<)/i.test(
+    text.replace(/<\?xml[^>]*>|<!--[^]*?-->/g, ''),
   );
 }
 
@@ -37,10 +47,9 @@ export function detectDocumentFormat(
   if (signature === '\xd0\xcf\x11\xe0') return 'compound';
   const text = decodeText(header, charset);
   if (isBinary(text) || /^(\{\\rtf|%!PS)/.test(text)) return 'binary';
-  if (EMAIL_TYPE_PATTERN.test(mimeType ?? '') ? /^\s*(From |[\w-]+:)/.test(text) : hasEmailHeaders(text))
-    return 'email';
+  if (isEmail(text, mimeType)) return 'email';
   if (mimeType === 'application/xhtml+xml') return 'xhtml';
-  if (mimeType === 'text/html' || /^\s*<(!doctype html|html)[\s>]/i.test(text)) return 'html';
+  if (mimeType === 'text/html' || hasHtmlRoot(text)) return 'html';
   return mimeType === 'image/svg+xml' ? 'svg' : 'text';
 }
 

@@ -1,8 +1,9 @@
 // Reads any stored file that is neither a picture nor a PDF.
 import { LIMITS } from '../../models';
 import type { RangeReader } from '../../services';
-import { decodeHtml, decodeText } from '../../text/decodeText';
+import { decodeText } from '../../text/decodeText';
 import { type ContentCollector, ExtractionStopError } from '../contentCollector';
+import { decodeHtml } from '../markup/decodeHtml';
 import { parseMarkup } from '../markup/parseMarkup';
 import { readHtml } from '../markup/readHtml';
 import { createTextHandler } from '../markup/textHandler';

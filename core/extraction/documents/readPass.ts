@@ -22,7 +22,7 @@ const FIELD_GROUPS = [
   'additionalInfoFields',
   'backFields',
 ];
-const TRANSLATION_PATTERN = /(?:^|;)[ \t]*"((?:[^"\\]|\\.)*)"\s*=\s*"((?:[^"\\]|\\.)*)"/gm;
+const TRANSLATION_PATTERN = /(?:^|;|\*\/)[ \t]*"((?:[^"\\]|\\.)*)"\s*=\s*"((?:[^"\\]|\\.)*)"/gm;
 
 // Issuers' passes are loosely formed, so a malformed value is dropped and the rest is read.
 const textSchema = z.union([z.string(), z.number().transform(String)]).catch('');
@@ -51,6 +51,18 @@ async function readWholePart(documentPackage: DocumentPackage, name: string): Pr
   return text;
 }
 
+function unescapeText(text = ''): string {
+  return text.replace(/\\(?:u([\da-f]{4})|(.))/gi, (_, codeUnit: string | undefined, letter: string) => {
+    if (codeUnit) return String.fromCharCode(parseInt(codeUnit, 16));
+    return /[nrt]/.test(letter) ? '\n' : letter;
+  });
+}
+
+/** Issuers write trailing commas and raw line breaks in strings, which JSON.parse refuses. */
+function parsePassJson(json: string): unknown {
+  return JSON5.parse(json.replace(/"(?:[^"\\]|\\.)*"?/g, (literal) => literal.replace(/\r\n?|\n/g, '\\n')));
+}
+
 /** Fields can hold keys into a translation table. The English table is used, or else the first. */
 async function readTranslations(documentPackage: DocumentPackage): Promise<Map<string, string>> {
   const tableNames = documentPackage.partNames.filter((name) => /^[^/]+\.lproj\/pass\.strings$/.test(name));
@@ -58,8 +70,6 @@ async function readTranslations(documentPackage: DocumentPackage): Promise<Map<s
     documentPackage,
     tableNames.find((name) => /^en/i.test(name)) ?? tableNames[0] ?? '',
   );
-  const unescapeText = (text = ''): string =>
-    text.replace(/\\(.)/g, (_, letter: string) => (/[nrt]/.test(letter) ? '\n' : letter));
   return new Map(
     [...table.matchAll(TRANSLATION_PATTERN)].map(([, key, value]) => [
       unescapeText(key),
@@ -78,8 +88,7 @@ function convertBarcode({ format, message, messageEncoding }: z.infer<typeof bar
 }
 
 export async function readPass(documentPackage: DocumentPackage, collector: ContentCollector): Promise<void> {
-  // Wallet accepts trailing commas, which JSON.parse refuses.
-  const pass = passSchema.parse(JSON5.parse(await readWholePart(documentPackage, PASS_PART)));
+  const pass = passSchema.parse(parsePassJson(await readWholePart(documentPackage, PASS_PART)));
   // The entries are alternatives, of which Wallet shows the first that it can draw.
   const barcodes = [...pass.barcodes, ...(pass.barcode ? [pass.barcode] : [])].filter(
     ({ message }) => message !== '',

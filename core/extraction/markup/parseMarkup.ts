@@ -4,8 +4,8 @@ import { createYieldPoint } from '../../scheduling';
 import { ExtractionStopError } from '../contentCollector';
 
 const SLICE_LENGTH = 16 * 1024;
-// The parser's cost per tag grows with the number of open elements.
-const MAX_DEPTH = 4096;
+// Bounds the parser's stack. Generated HTML can leave a FONT element open on each of its lines.
+const MAX_DEPTH = 250_000;
 
 export type Markup = string | AsyncIterable<string>;
 export type MarkupLanguage = 'html' | 'xhtml' | 'xml';

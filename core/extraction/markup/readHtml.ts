@@ -15,6 +15,7 @@ const BLOCK_ELEMENTS = createNameSet(
 const PHRASE_ELEMENTS = createNameSet(
   'a abbr b bdi bdo big cite code del dfn em font i ins kbd mark nobr q rb ruby s samp small span strong sub tt u var wbr',
 );
+const VISIBLE_CHARACTER_PATTERN = /[^\s\p{Cc}\p{Cf}]/u;
 
 function getSeparator(name: string): Separator {
   if (PHRASE_ELEMENTS.has(name)) return '';
@@ -59,7 +60,8 @@ export function readHtml(
     },
     onClose(name, isImplied) {
       if (name === 'title') {
-        if (openTitle?.trim() && !isImplied && ++titleCount === 1) onTitle?.(openTitle.trim());
+        const title = openTitle?.trim() ?? '';
+        if (VISIBLE_CHARACTER_PATTERN.test(title) && !isImplied && ++titleCount === 1) onTitle?.(title);
         openTitle = null;
       }
       isAfterLink ||= name === 'a';

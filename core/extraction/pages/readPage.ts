@@ -1,9 +1,10 @@
 // The title and the readable text of a fetched page.
-import { decodeHtml, decodeText } from '../../text/decodeText';
+import { decodeText } from '../../text/decodeText';
 import { normalizeTitle } from '../../text/limits';
 import { collectContent } from '../contentCollector';
 import { detectDocumentFormat, HEADER_BYTE_COUNT } from '../documents/detectDocumentFormat';
 import type { ExtractionResult } from '../extractionResult';
+import { decodeHtml } from '../markup/decodeHtml';
 import { readHtml } from '../markup/readHtml';
 import type { PageResponse } from './fetchPage';
 import { isInterstitialDocument, isInterstitialResponse } from './interstitials';
