@@ -1,24 +1,16 @@
 // Finds a table's header row, its delimiter and the columns that hold bookmark fields.
 import Papa from 'papaparse';
+import { foldText } from '../text/terms';
 
-// Lowercase, without spaces and punctuation, in order of preference.
+// As normalizeColumnName writes them, in order of preference.
 const COLUMN_NAMES = {
-  url: ['url', 'link', 'href', 'uri', 'address', 'website'],
-  title: ['title', 'name'],
-  note: ['note', 'notes', 'comment', 'comments', 'selection', 'highlights', 'description', 'excerpt'],
-  tags: ['tags', 'tag', 'labels', 'keywords'],
-  folder: ['folder', 'collection', 'category'],
-  date: [
-    'timeadded',
-    'created',
-    'timestamp',
-    'createdat',
-    'dateadded',
-    'adddate',
-    'added',
-    'savedat',
-    'date',
-  ],
+  url: 'url link href uri address website'.split(' '),
+  title: 'title name titel titre titulo titolo'.split(' '),
+  note: 'note notes comment comments selection highlights description excerpt'.split(' '),
+  tags: 'tags tag labels keywords'.split(' '),
+  folder: 'folder folders collection category'.split(' '),
+  date: `timeadded created timestamp createdat datecreated createddate dateadded adddate addedat added
+    savedat datesaved saveddate date datum fecha`.split(/\s+/),
 };
 const KNOWN_NAMES = new Set(Object.values(COLUMN_NAMES).flat());
 // The first one wins a tie. A tab leaves the URLs of a one-column table whole.
@@ -35,11 +27,9 @@ export interface CsvHeader {
   columnNames: string[];
 }
 
+/** "Time added (UTC)" becomes "timeadded". */
 export function normalizeColumnName(cell: string): string {
-  return cell
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+  return foldText(cell).replace(/\([^()]*\)|[^a-z0-9]/g, '');
 }
 
 export function getColumnIndexes({ columnNames }: CsvHeader, field: CsvField): number[] {

@@ -89,7 +89,7 @@ test('keeps tag names that look like numbers distinct', async () => {
 });
 
 test('adds only tags to a link that is already saved', async () => {
-  const { id, title, createdAt } = await core.captureText('https://example.com/a?utm_source=mail');
+  const { id, title, createdAt } = await core.captureText('https://example.com/a');
   expect(await importRows(['https://example.com/a,Other,travel,1700000000,Other'])).toEqual({
     importedCount: 0,
     skippedCount: 1,
@@ -99,6 +99,14 @@ test('adds only tags to a link that is already saved', async () => {
     { id, title, createdAt, note: '', status: 'queued', tags: [{ name: 'travel' }] },
   ]);
   expect(await core.listTitles({ text: 'travel' })).toEqual([title]);
+});
+
+test('keeps the title and note of a link that only resembles a saved one', async () => {
+  await core.captureText('https://example.com/a/');
+  const rows = ['https://example.com/a,Soup,,1700000000,Needs nutmeg'];
+  expect(await importRows(rows)).toMatchObject({ importedCount: 1 });
+  expect(await core.listTitles({ text: 'nutmeg' })).toEqual(['Soup']);
+  expect(await importRows(rows)).toMatchObject({ importedCount: 0 });
 });
 
 test('counts a saved link without room for a tag as shortened', async () => {

@@ -2,13 +2,12 @@
 import { LIMITS } from '../models';
 import { normalizeLine, normalizeTitle, sanitizeText, truncateText } from '../text/limits';
 import { normalizeTagName, TAG_SEPARATOR_PATTERN } from '../text/tagNames';
-import { getCanonicalUrl, parseWebUrl } from '../text/urls';
+import { parseWebUrl } from '../text/urls';
 import type { BookmarkSource, RawBookmark } from './bookmarkSource';
 import { resolveDates } from './resolveDates';
 
 export interface Bookmark {
   url: string;
-  canonicalUrl: string;
   /** Empty when the file gives none. */
   title: string;
   note: string;
@@ -18,9 +17,8 @@ export interface Bookmark {
   isShortened: boolean;
 }
 
-/** All entries with one canonical URL, before the limits apply. */
+/** All entries with one URL, before the limits apply. */
 interface MergedEntry {
-  url: string;
   title: string;
   notes: Set<string>;
   tagNames: Set<string>;
@@ -61,15 +59,8 @@ export async function normalizeBookmarks(
   const times = await resolveDates(source, links);
   const entries = new Map<string, MergedEntry>();
   for (const [index, { url, title, note, tagNames, folderNames }] of links.entries()) {
-    const canonicalUrl = getCanonicalUrl(url);
-    const entry = entries.get(canonicalUrl) ?? {
-      url,
-      title: '',
-      notes: new Set(),
-      tagNames: new Set(),
-      time: null,
-    };
-    entries.set(canonicalUrl, entry);
+    const entry = entries.get(url) ?? { title: '', notes: new Set(), tagNames: new Set(), time: null };
+    entries.set(url, entry);
     // Pocket repeats the URL where it has no title.
     if (title !== url) entry.title ||= normalizeLine(title);
     entry.time ??= times[index] ?? null;
@@ -79,9 +70,9 @@ export async function normalizeBookmarks(
   }
 
   const bookmarks: Bookmark[] = [];
-  for (const [canonicalUrl, entry] of entries) {
+  for (const [url, entry] of entries) {
     const createdAt = Math.min(entry.time ?? importedAt, importedAt);
-    bookmarks.push({ url: entry.url, canonicalUrl, createdAt, ...applyLimits(entry) });
+    bookmarks.push({ url, createdAt, ...applyLimits(entry) });
     await source.yieldIfDue();
   }
   return bookmarks.sort((first, second) => first.createdAt - second.createdAt);

@@ -11,7 +11,7 @@ const TAG_ARRAY_SCHEMA = z.array(z.union([z.string(), z.number().transform(Strin
 
 /** Instapaper writes a JSON array, Pocket "a|b" and Raindrop "a, b". */
 function parseTagCell(cell: string): string[] {
-  if (!/^\[\s*(["\d].*)?\]$/.test(cell)) return parseTagNames(cell.replace(/[|;]/g, ','));
+  if (!/^\[\s*(["\d].*|[^\],]*,[^\]]*)?\]$/.test(cell)) return parseTagNames(cell.replace(/[|;]/g, ','));
   try {
     return TAG_ARRAY_SCHEMA.parse(JSON.parse(cell));
   } catch {

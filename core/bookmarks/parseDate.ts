@@ -1,6 +1,7 @@
 // Reads one date as exporters, spreadsheets and people spell it. Hermes's Date.parse accepts little beyond ISO 8601.
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { convertSerialDate } from '../extraction/documents/serialDates';
 
 dayjs.extend(customParseFormat);
 
@@ -11,8 +12,6 @@ export interface DateCandidates {
 }
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
-const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const CHROMIUM_EPOCH = Date.UTC(1601, 0, 1);
 
 // These match the output of normalizeDay.
@@ -31,8 +30,10 @@ const UNAMBIGUOUS_FORMATS = [
 const DAY_FIRST_FORMATS = ['D M YYYY', 'D M YY'];
 const MONTH_FIRST_FORMATS = ['M D YYYY', 'M D YY'];
 
-// The zone names of RFC 2822.
+// The zone names of RFC 2822, and those of Central Europe.
 const ZONE_HOURS: Record<string, number> = {
+  cet: 1,
+  cest: 2,
   est: -5,
   edt: -4,
   cst: -6,
@@ -43,7 +44,7 @@ const ZONE_HOURS: Record<string, number> = {
   pdt: -7,
 };
 const TIME_PATTERN =
-  /(?:t|:|\s(?:at\s)?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?(?!\d)(?:\s?([ap])\.?m\.?)?\s?(?:z|utc?|gmt|([ecmp][sd]t))?(?:([+-])(\d\d?):?(\d\d)?)?(?:\s\(.*\))?/;
+  /(?:t|:|\s(?:at\s)?)([01]?\d|2[0-3]):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?(?!\d)(?:\s?([ap])\.?m\.?)?\s?(?:z|utc?|gmt|([ecmp][sd]t|ces?t))?(?:([+-])(\d\d?):?(\d\d)?(?:\s[a-z]{3,4}$)?)?(?:\s\(.*\))?/;
 const COMPACT_DATE_PATTERN = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?(\d\d)(\d\d)(\d\d)(z|[+-]\d+)?)?$/;
 const GROUPED_NUMBER_PATTERN = /^\d{1,3}([,.' ’])\d{3}(\1\d{3})+(?!\d)/;
 
@@ -53,9 +54,7 @@ function convertNumberToTime(value: number): number {
   if (value >= 1e16) return CHROMIUM_EPOCH + value / 1000;
   if (value >= 1e14) return value / 1000;
   if (value >= 1e11) return value;
-  // A spreadsheet counts days, and rounding removes the error of the fraction.
-  if (value >= 30_000 && value < 80_000)
-    return SPREADSHEET_EPOCH + Math.round((value * DAY_MS) / 1000) * 1000;
+  if (value >= 30_000 && value < 80_000) return convertSerialDate(value);
   return value * 1000;
 }
 

@@ -1,4 +1,5 @@
 // Reads a text file that has a URL on each line, with or without a title.
+import { find } from 'linkifyjs';
 import { parseSharedLinks, type SharedLink } from '../capture/parseSharedText';
 import { type BookmarkSource, createLineError, createRawBookmark, type RawBookmark } from './bookmarkSource';
 import { completeUrl } from './completeUrl';
@@ -15,6 +16,18 @@ function splitUrlSequence(line: string): SharedLink[] | null {
   const parts = line.split(URL_SEPARATOR_PATTERN);
   const isSequence = parts.length > 1 && parts.every((part) => /^https?:\/\/\S+$/i.test(part));
   return isSequence ? parts.map((url) => ({ url, caption: '' })) : null;
+}
+
+/** The rest of the line is the caption only where it has one URL. */
+function findProseLinks(line: string): SharedLink[] {
+  const urls = find(line, 'url').flatMap(({ value }) => (value.includes('://') ? value : []));
+  return urls.map((url) => ({ url, caption: urls.length === 1 ? line.replace(url, '') : '' }));
+}
+
+function parseLineLinks(line: string): SharedLink[] {
+  const sequence = splitUrlSequence(line);
+  if (sequence || line.length > MAX_LINE_LENGTH) return sequence ?? [];
+  return parseSharedLinks(line) ?? findProseLinks(line);
 }
 
 function isTableRow(line: string, isTableFile: boolean): boolean {
@@ -35,8 +48,9 @@ export async function parseUrlList(source: BookmarkSource, isTableFile: boolean)
     }
     if (line.startsWith('#')) continue;
     isTable &&= isTableRow(line, isTableFile);
-    const links = splitUrlSequence(line) ?? (line.length <= MAX_LINE_LENGTH ? parseSharedLinks(line) : null);
-    for (const link of links ?? [{ url: '', caption: '' }]) {
+    const links = parseLineLinks(line);
+    // A line with no web link counts as one skipped entry.
+    for (const link of links.length > 0 ? links : [{ url: '', caption: '' }]) {
       entries.push({ ...link, offset, label });
       label = '';
     }

@@ -270,6 +270,20 @@ describe('any CSV', () => {
     expect(await readField(content, 'title')).toEqual(['A', 'B']);
   });
 
+  test.each(['Title,URL,Date Created,Folders', 'title,url,time_added (UTC),tags', 'Título,URL,Fecha,Tags'])(
+    'recognizes the columns %s',
+    async (header) => {
+      expect(await readBookmarks(`${header}\nSoup,https://example.com/a,1700000000,food`)).toMatchObject([
+        { title: 'Soup', createdAt: TIME, tagNames: ['food'] },
+      ]);
+    },
+  );
+
+  test('reads a bracketed tag list without quotation marks', async () => {
+    const content = 'url,tags\nhttps://example.com/a,"[food, quick]"\nhttps://example.com/b,[todo]';
+    expect(await readField(content, 'tagNames')).toEqual([['food', 'quick'], ['[todo]']]);
+  });
+
   test('reads a single URL column, and completes a URL without a scheme', async () => {
     expect(await readField('url\nhttps://example.com/@1,2\nexample.com/b', 'url')).toEqual([
       'https://example.com/@1,2',
@@ -348,6 +362,16 @@ describe('URL list', () => {
     expect(entryCount).toBe(5);
   });
 
+  test('reads the URLs of a line with a long title or with several links', async () => {
+    const title = 'Long title '.repeat(40).trim();
+    const content = `${title} https://example.com/a\n[Soup](https://example.com/b), or bread at https://example.com/c.`;
+    expect(await readBookmarks(content)).toMatchObject([
+      { url: 'https://example.com/a', note: title, isShortened: true },
+      { url: 'https://example.com/b' },
+      { url: 'https://example.com/c' },
+    ]);
+  });
+
   test('does not mistake one URL with commas for a table', async () => {
     const urls = ['https://example.com/news,1700000000,a.html', 'https://example.com/b'];
     expect(await readField(urls.join('\n'), 'url')).toEqual(urls);
@@ -366,11 +390,11 @@ describe('URL list', () => {
 });
 
 describe('limits and duplicates', () => {
-  test('merges entries with one canonical URL', async () => {
+  test('merges entries with an identical URL', async () => {
     const content = createHtml(
       createLink('a', 'TAGS="x"', ''),
       '<DD>One',
-      createFolder('Y', '', createLink('a/?utm_source=mail', 'ADD_DATE="1700000000"', 'Title'), '<DD>Two'),
+      createFolder('Y', '', createLink('a', 'ADD_DATE="1700000000"', 'Title'), '<DD>Two'),
     );
     expect(await readBookmarks(content)).toMatchObject([
       {
@@ -382,6 +406,11 @@ describe('limits and duplicates', () => {
         isShortened: false,
       },
     ]);
+  });
+
+  test('keeps each entry whose URL differs by a slash or a parameter', async () => {
+    const paths = ['a', 'a/', 'a?utm_source=mail'];
+    expect(await readField(createHtml(...paths.map((path) => createLink(path))), 'title')).toEqual(paths);
   });
 
   test('shortens a title, a note, a tag name and a tag list', async () => {
@@ -422,7 +451,19 @@ describe('other files', () => {
   });
 });
 
-test('refuses a table whose accented letters are in a legacy encoding', async () => {
-  const content = Buffer.from('title,url\nMünchen,https://example.com/\n', 'latin1');
-  await expect(readFile(content, 'export.csv')).rejects.toThrow('CSV UTF-8');
+describe.each([
+  ['export.csv', 'title,url\nMünchen,https://example.com/'],
+  ['export.txt', 'title\turl\nMünchen\thttps://example.com/'],
+  ['links.txt', 'Cities\nMünchen https://example.com/'],
+  ['bookmarks.htm', `<DL>\n${createLink('', '', 'München')}`],
+])('the encoding of %s', (name, content) => {
+  test('is refused when it is not UTF-8', async () => {
+    expect(await readRefusal(Buffer.from(content, 'latin1'), name)).toMatch(/^Line 2: .*CSV UTF-8/);
+  });
+
+  test('is accepted with a replacement character in valid UTF-8', async () => {
+    expect(await readBookmarks(content.replace('ü', '\ufffd'), name)).toMatchObject([
+      { title: 'M\ufffdnchen' },
+    ]);
+  });
 });

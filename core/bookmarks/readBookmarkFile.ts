@@ -1,11 +1,12 @@
 // Reads and checks a whole bookmark file. The content decides the format, whatever the file's name.
 import { detectFileType, SIGNATURE_BYTE_COUNT } from '../capture/detectFileType';
 import { UserFacingError } from '../errors';
+import { findHtmlCharset } from '../extraction/markup/decodeHtml';
 import { LIMITS, type SharedFile } from '../models';
 import type { FileService } from '../services';
 import { formatBytes } from '../text/byteSizes';
-import { decodeHtml, decodeUnicodeText } from '../text/decodeText';
-import type { BookmarkSource, RawBookmark, YieldPoint } from './bookmarkSource';
+import { decodeText, decodeUnicodeText } from '../text/decodeText';
+import { type BookmarkSource, createLineError, type RawBookmark, type YieldPoint } from './bookmarkSource';
 import { findCsvHeader } from './findCsvHeader';
 import { type Bookmark, normalizeBookmarks } from './normalizeBookmarks';
 import { parseBookmarkCsv } from './parseBookmarkCsv';
@@ -20,6 +21,14 @@ const UNSUPPORTED_CONTENT_PATTERN = /^\s*(\{|\[\s*[{["])|[\x01-\x08]/;
 const FORMAT_ADVICE =
   'Choose a Tagnook export, a browser’s bookmarks saved as HTML, a CSV file from Pocket, Raindrop or Instapaper, or a list of links.';
 
+interface FileText {
+  text: string;
+  /** True when the file's name or type says CSV or TSV. */
+  isTableFile: boolean;
+  /** True when the file declares no charset and is not valid UTF-8. */
+  isLossy: boolean;
+}
+
 async function readFileBytes(files: FileService, uri: string): Promise<Uint8Array> {
   const sizeBytes = await files.getFileSize(uri);
   if (sizeBytes === null) throw new UserFacingError('This file is no longer available. Choose it again.');
@@ -32,25 +41,22 @@ async function readFileBytes(files: FileService, uri: string): Promise<Uint8Arra
   return files.readBytes(uri);
 }
 
-function decodeTable(bytes: Uint8Array): string {
+function isUnicodeText(bytes: Uint8Array): boolean {
   try {
-    return decodeUnicodeText(bytes);
+    decodeUnicodeText(bytes);
+    return true;
   } catch {
-    throw new UserFacingError(
-      'This table isn’t saved as UTF-8, so its accented letters would be lost. Save it as “CSV UTF-8” and try again.',
-    );
+    return false;
   }
 }
 
-async function readFileText(
-  files: FileService,
-  file: SharedFile,
-): Promise<{ text: string; isTableFile: boolean }> {
+async function readFileText(files: FileService, file: SharedFile): Promise<FileText> {
   const bytes = await readFileBytes(files, file.uri);
   const { kind, mimeType } = detectFileType(bytes.subarray(0, SIGNATURE_BYTE_COUNT), file);
   const isTableFile = /csv|separated-values/.test(mimeType ?? '');
-  const decodeBytes = isTableFile ? decodeTable : decodeHtml;
-  return { text: kind === 'file' ? decodeBytes(bytes).replace(/\r\n?/g, '\n') : '', isTableFile };
+  const charset = isTableFile ? '' : findHtmlCharset(bytes);
+  const text = kind === 'file' ? decodeText(bytes, charset).replace(/\r\n?/g, '\n') : '';
+  return { text, isTableFile, isLossy: charset === '' && text.includes('\ufffd') && !isUnicodeText(bytes) };
 }
 
 async function parseEntries(source: BookmarkSource, isTableFile: boolean): Promise<RawBookmark[]> {
@@ -68,11 +74,18 @@ export async function readBookmarkFile(
   file: SharedFile,
   yieldIfDue: YieldPoint,
 ): Promise<{ bookmarks: Bookmark[]; entryCount: number }> {
-  const { text, isTableFile } = await readFileText(files, file);
+  const { text, isTableFile, isLossy } = await readFileText(files, file);
   const source = { text, yieldIfDue };
   const entries = await parseEntries(source, isTableFile);
   const bookmarks = await normalizeBookmarks(source, entries, Date.now());
   if (bookmarks.length === 0)
     throw new UserFacingError(`This file has no bookmarks that Tagnook can read. ${FORMAT_ADVICE}`);
+  if (isLossy) {
+    throw createLineError(
+      source,
+      text.lastIndexOf('\n', text.indexOf('\ufffd')) + 1,
+      'would lose letters, because this file isn’t saved as UTF-8. Save it as UTF-8 (in Excel, “CSV UTF-8”) and try again.',
+    );
+  }
   return { bookmarks, entryCount: entries.length };
 }

@@ -27,7 +27,8 @@ export async function resolveDates(
     dates.push(date);
     if (!date || date.dayFirst === date.monthFirst) continue;
     const validOrders = (['dayFirst', 'monthFirst'] as const).filter((key) => !Number.isNaN(date[key]));
-    if (validOrders.length === 0) throw createDateError(bookmark, 'isn’t a complete date.');
+    if (validOrders.length === 0)
+      throw createDateError(bookmark, 'isn’t a complete date that Tagnook can read.');
     if (order && !validOrders.includes(order)) {
       throw createDateError(bookmark, 'has its day and month in a different order from the dates above it.');
     }

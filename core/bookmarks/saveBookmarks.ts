@@ -8,6 +8,7 @@ import { scheduleIndexCompaction } from '../search/searchIndex';
 import { writeItemTags } from '../tags/tagItems';
 import { findOrCreateTag } from '../tags/tagRows';
 import { normalizeTitle } from '../text/limits';
+import { getCanonicalUrl } from '../text/urls';
 import type { Bookmark } from './normalizeBookmarks';
 
 interface BatchResult {
@@ -64,23 +65,18 @@ function createItem(id: string, rowId: number, { url, title, note, createdAt }: 
   };
 }
 
-/** By canonical URL. Where several items have one URL, the oldest. */
+/** By URL, through the index on the canonical URL. Where several items have one URL, the oldest. */
 async function findSavedLinks(
   sql: SqlSession,
   bookmarks: readonly Bookmark[],
 ): Promise<Map<string, TagAssignment>> {
-  const rows = await sql.queryRows<{ canonicalUrl: string; rowId: number; names: string | null }>(
-    `SELECT content_key AS canonicalUrl, id AS rowId,
+  const rows = await sql.queryRows<{ uri: string; rowId: number; names: string | null }>(
+    `SELECT uri, id AS rowId,
        (SELECT group_concat(name) FROM item_tag CROSS JOIN tag ON tag.id = tag_id WHERE item_id = item.id) AS names
      FROM item WHERE content_key IN (SELECT value FROM json_each(?)) ORDER BY +id DESC`,
-    bookmarks.map(({ canonicalUrl }) => canonicalUrl),
+    bookmarks.map(({ url }) => getCanonicalUrl(url)),
   );
-  return new Map(
-    rows.map(({ canonicalUrl, rowId, names }) => [
-      canonicalUrl,
-      { rowId, tagNames: names?.split(',') ?? [] },
-    ]),
-  );
+  return new Map(rows.map(({ uri, rowId, names }) => [uri, { rowId, tagNames: names?.split(',') ?? [] }]));
 }
 
 /** Call before `insertItems`, which indexes the tags. A new item has no suggestions and room for every tag. */
@@ -125,15 +121,15 @@ export async function saveBookmarks(
   minRowId: number,
 ): Promise<BatchResult> {
   const savedLinks = await findSavedLinks(sql, bookmarks);
-  const missingTags = bookmarks.flatMap(({ canonicalUrl, tagNames }) => {
-    const link = savedLinks.get(canonicalUrl);
+  const missingTags = bookmarks.flatMap(({ url, tagNames }) => {
+    const link = savedLinks.get(url);
     return link
       ? { rowId: link.rowId, tagNames: tagNames.filter((name) => !link.tagNames.includes(name)) }
       : [];
   });
   const fullItemCount = await tagSavedItems(context, sql, missingTags);
 
-  const newBookmarks = bookmarks.filter(({ canonicalUrl }) => !savedLinks.has(canonicalUrl));
+  const newBookmarks = bookmarks.filter(({ url }) => !savedLinks.has(url));
   const rowIds = await allocateBackdatedRowIds(
     sql,
     newBookmarks.map(({ createdAt }) => createdAt),
