@@ -20,10 +20,10 @@ interface Estimates {
   passRates: { condition: Condition; passRate: number }[];
 }
 
-const SAMPLE_SIZE = 64;
+const SAMPLE_SIZE = 32;
 const MAX_PLANNED_CONDITION_COUNT = 16;
 /** Measured microseconds per candidate, and per posting. Only their ratios matter. */
-const PROBE_COSTS = { token: 1.5, text: 7, eagerText: 7 };
+const PROBE_COSTS = { token: 3, text: 7, eagerText: 7 };
 const POSTING_COSTS = { merged: 0.25, skipped: 0.03, collected: 0.5 };
 
 export function buildProbe({ probe, isNegated }: Condition): SqlFragment {
