@@ -1,5 +1,5 @@
 // PDF text from expo-pdf-text-extract, and page images from react-native-pdf-thumbnail.
-import { extractTextFromPage, getPageCount, isPasswordProtected } from 'expo-pdf-text-extract';
+import { closeDocument, extractTextFromPage, getPageCount, isPasswordProtected } from 'expo-pdf-text-extract';
 import PdfThumbnail from 'react-native-pdf-thumbnail';
 import type { FileService, PdfService } from '../core/services';
 
@@ -16,8 +16,7 @@ export function createPdfService(files: FileService): PdfService {
           const image = await PdfThumbnail.generate(uri, pageIndex, JPEG_QUALITY);
           await files.moveFile(image.uri, targetUri).finally(() => files.deletePath(image.uri));
         },
-        // Both libraries open and close the file in each call.
-        close: async () => undefined,
+        close: closeDocument,
       };
     },
   };

@@ -59,7 +59,12 @@ export const expoModules = {
     setValueWithKeyAsync: jest.fn(async (value, key) => void keychain.set(key, value)),
     deleteValueWithKeyAsync: async (key) => void keychain.delete(key),
   },
-  PdfExtractor: createAsyncFunctions('isPasswordProtected', 'getPageCount', 'extractTextFromPage'),
+  PdfExtractor: createAsyncFunctions(
+    'isPasswordProtected',
+    'getPageCount',
+    'extractTextFromPage',
+    ...(isAndroid ? ['closeDocument'] : []),
+  ),
   ExpoDocumentPicker: createAsyncFunctions('getDocumentAsync'),
   ExponentImagePicker: createAsyncFunctions('launchImageLibraryAsync', 'requestMediaLibraryPermissionsAsync'),
   ExpoSharing: createAsyncFunctions('shareAsync'),
