@@ -35,6 +35,8 @@ const CLASS_HEADER = 'class MainActivity : ReactActivity() {';
 const NEW_INTENT_OVERRIDE = `
   override fun onNewIntent(intent: android.content.Intent) {
     window.setBackgroundDrawableResource(android.R.color.transparent)
+    // getReferrer() reads EXTRA_REFERRER from getIntent(), which is otherwise the activity's first intent.
+    setIntent(intent)
     super.onNewIntent(intent)
   }
 `;

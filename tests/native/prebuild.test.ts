@@ -67,6 +67,12 @@ describe('Android', () => {
     );
   });
 
+  test('a share into the running activity has its own referrer', () => {
+    expect(readOutput(`${MAIN_SOURCE_SET}/java/app/tagnook/MainActivity.kt`)).toMatch(
+      /setIntent\(intent\)\s+super\.onNewIntent\(intent\)/,
+    );
+  });
+
   test('it declares only the permissions that it uses', () => {
     const permissions = manifest['uses-permission'];
     expect(permissions.filter((permission) => !isRemoved(permission)).map(getShortName)).toEqual([
