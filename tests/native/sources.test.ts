@@ -16,6 +16,7 @@ const SOURCE_PATHS = [
   'modules/device-support/ios',
   'modules/device-support/android/src',
   SHARE_INTENT_DIRECTORY,
+  'node_modules/expo-pdf-text-extract/android/src/main',
   'node_modules/react-native-pdf-thumbnail/android/src',
   'node_modules/react-native-pdf-thumbnail/ios',
 ].flatMap((directory) =>
@@ -66,10 +67,13 @@ test.each(['InboxWriter', 'InboxFormat'])('%s.swift imports only Foundation', (n
 
 test('the share adapter reads the keys and calls the functions that the patched Kotlin defines', () => {
   const adapter = readSource('platform/shareTarget.ts');
-  expect(listMatches(adapter, /(\w+): z\b/g)).toEqual(
+  expect(listMatches(/interface SharePayload {[^]*?\n}/.exec(adapter)[0], /(\w+)\??: /g)).toEqual(
     listMatches(readSource(`${SHARE_INTENT_DIRECTORY}/ExpoShareIntentSingleton.kt`), /"(\w+)" to /g),
   );
-  const calledFunctions = listMatches(adapter, /(?:receiver|ShareIntentModule\?)\.(?!addListener)(\w+)\(/g);
+  const calledFunctions = listMatches(
+    adapter,
+    /(?:receiver|ShareIntentModule\?)\s*\.(?!addListener)(\w+)\(/g,
+  );
   expect(calledFunctions).toHaveLength(3);
   expect(
     listMatches(readSource(`${SHARE_INTENT_DIRECTORY}/ExpoShareIntentModule.kt`), /Function\("(\w+)"/g),
