@@ -9,6 +9,7 @@ import {
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { fetch as expoFetch } from 'expo/fetch';
 import { DeviceEventEmitter, NativeModules, Share } from 'react-native';
 import { captureShare } from '../core/capture/captureShare';
 import { openCore } from '../core/context';
@@ -16,6 +17,8 @@ import { UserFacingError } from '../core/errors';
 import { joinUri } from '../core/files/locations';
 import { deleteAllData } from '../core/storage/deleteAllData';
 import { createNativeServices } from './createNativeServices';
+
+jest.mock('expo/fetch', () => ({ fetch: jest.fn() }));
 
 const { DeviceSupport } = expoModules;
 const services = createNativeServices();
@@ -130,6 +133,16 @@ test('follows the connection state without a request', async () => {
   unsubscribe();
 });
 
+test('a request keeps its options and bypasses the HTTP cache', async () => {
+  const options = { redirect: 'manual', credentials: 'omit' };
+  await services.network.fetch('https://example.com/', { ...options, headers: { Accept: 'text/html' } });
+  expect(expoFetch).toHaveBeenCalledWith('https://example.com/', expect.objectContaining(options));
+  expect(Object.fromEntries(expoFetch.mock.calls[0][1].headers)).toEqual({
+    accept: 'text/html',
+    'cache-control': 'no-store',
+  });
+});
+
 describe('PDFs', () => {
   const { PdfExtractor } = expoModules;
 
@@ -147,6 +160,12 @@ describe('PDFs', () => {
       await pdfDocument.readPageText(0),
       await files.readBytes(targetUri),
     ]).toEqual([2, 'Page 1', Uint8Array.of(0)]);
+  });
+
+  test('closing releases the document that Android keeps open', async () => {
+    const pdfDocument = await services.pdf.openDocument('file:///original.pdf');
+    await expect(pdfDocument.close()).resolves.toBeUndefined();
+    expect(PdfExtractor.closeDocument?.mock.calls).toEqual(isAndroid ? [[]] : undefined);
   });
 
   test('reports a locked file', async () => {
