@@ -1,6 +1,8 @@
 // What a screen shows in place of content: nothing yet, still loading, or failed.
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SHORT_SCREEN_HEIGHT } from '../constants/layout';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { LuggageTag } from './LuggageTag';
@@ -15,13 +17,19 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** The children say or offer what to do next. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
+  const { height } = useSafeAreaFrame();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', padding: 24, paddingBottom: 84 }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        justifyContent: 'center',
+        paddingHorizontal: 20,
+        paddingBottom: 84,
+      }}
     >
       <Column width="100%" maxWidth={320} alignSelf="center" alignItems="center" gap={6}>
-        <LuggageTag size={120} icon={icon} />
+        <LuggageTag size={height < SHORT_SCREEN_HEIGHT ? 64 : 120} icon={icon} />
         <Text variant="title" role="heading" aria-level={2} textAlign="center" marginTop={8}>
           {title}
         </Text>

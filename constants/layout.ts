@@ -5,6 +5,7 @@ export const CONTROL_RADIUS = 9;
 export const CARD_RADIUS = 14;
 export const SCREEN_PADDING = 12;
 export const TOP_BAR_HEIGHT = 56;
+export const SHORT_SCREEN_HEIGHT = 700;
 export const TILE_SIZE = 44;
 
 export const SHEET_DURATION_MS = 160;

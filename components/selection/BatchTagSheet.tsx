@@ -55,6 +55,7 @@ export function BatchTagSheet({ itemIds, onClose, onMove }: BatchTagSheetProps):
         )}
       </Column>
       <TagList
+        resultKey={editor.text}
         tags={tags}
         emptyMessage={
           editor.text === '' ? 'No tags yet. Type a name to create the first.' : 'No tag has that name yet.'

@@ -56,7 +56,6 @@ export function SelectionActions({ isQueue }: { isQueue?: boolean }): ReactEleme
       {isQueue && (
         <Button
           label="Move to library"
-          icon="checkmark"
           tone="confirm"
           disabled={disabled}
           style={{ flexGrow: 1, flexShrink: 1 }}

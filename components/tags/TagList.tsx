@@ -1,6 +1,6 @@
 // A list of tags for a sheet or a screen, and the row that it usually holds.
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import type { Tag } from '../../core/models';
 import { useTagColors } from '../../hooks/usePalette';
 import { CheckMark } from '../CheckMark';
@@ -50,16 +50,24 @@ interface TagListProps<Value extends Tag> {
   tags: readonly Value[];
   renderTag: (tag: Value) => ReactElement;
   emptyMessage: string;
+  /** Identifies the search and the order. When it changes, the list returns to its top. */
+  resultKey: string;
 }
 
 export function TagList<Value extends Tag>({
   tags,
   renderTag,
   emptyMessage,
+  resultKey,
 }: TagListProps<Value>): ReactElement {
+  const listRef = useRef<FlashListRef<Value>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [resultKey]);
   return (
     <Column flex={1}>
       <FlashList
+        ref={listRef}
         data={tags}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderTag(item)}

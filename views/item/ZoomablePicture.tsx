@@ -1,16 +1,21 @@
 // A picture that fills its parent. Pinch or double-tap to zoom, drag to move; a button zooms without gestures.
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { IconButton } from '../../components/Button';
-import { FLEX_FILL, SHEET_DURATION_MS } from '../../constants/layout';
+import { ABSOLUTE_FILL, FLEX_FILL, SHEET_DURATION_MS } from '../../constants/layout';
+import { usePalette } from '../../hooks/usePalette';
 
 const MAX_SCALE = 10;
 const STEP_SCALE = 2.5;
+const CENTERED_FILL = { flex: 1, alignItems: 'center', justifyContent: 'center' } as const;
 
 export function ZoomablePicture({ uri, label }: { uri: string; label: string }): ReactElement {
+  const { paper } = usePalette();
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const [frameHeight, setFrameHeight] = useState(0);
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue({ scale: 1, x: 0, y: 0 });
 
@@ -66,19 +71,30 @@ export function ZoomablePicture({ uri, label }: { uri: string; label: string }):
         <View
           collapsable={false}
           style={{ flex: 1, overflow: 'hidden' }}
-          onLayout={({ nativeEvent: { layout } }) =>
-            frame.set({ width: layout.width, height: layout.height })
-          }
+          onLayout={({ nativeEvent: { layout } }) => {
+            frame.set({ width: layout.width, height: layout.height });
+            setFrameHeight(layout.height);
+          }}
         >
-          <Animated.View testID="zoomable-picture" style={[FLEX_FILL, animatedStyle]}>
+          <Animated.View testID="zoomable-picture" style={[CENTERED_FILL, animatedStyle]}>
             <Image
               source={{ uri }}
               accessibilityLabel={label}
               accessible
-              contentFit="contain"
               cachePolicy="none"
-              allowDownscaling={false}
-              style={FLEX_FILL}
+              // "fill" decodes at the highest resolution that the device can draw; "contain" only at the view's.
+              contentFit="fill"
+              onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+              style={
+                aspectRatio === null
+                  ? { ...ABSOLUTE_FILL, opacity: 0 }
+                  : {
+                      width: '100%',
+                      maxWidth: frameHeight * aspectRatio,
+                      aspectRatio,
+                      backgroundColor: paper,
+                    }
+              }
             />
           </Animated.View>
         </View>

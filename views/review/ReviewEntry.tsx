@@ -11,7 +11,7 @@ import { SuggestionChips } from '../../components/tags/SuggestionChips';
 import { TagEditor } from '../../components/tags/TagEditor';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { FLEX_FILL, SCREEN_PADDING } from '../../constants/layout';
+import { FLEX_FILL, SCREEN_PADDING, SHORT_SCREEN_HEIGHT } from '../../constants/layout';
 import type { Entry, EntryReference } from '../../core/models';
 import { useOpenEntry } from '../../hooks/useAppNavigation';
 import { useEntry } from '../../hooks/useEntries';
@@ -24,7 +24,6 @@ import { formatRelativeDate } from '../../utils/formatDate';
 import { EntryPreview } from './EntryPreview';
 
 const CAPTION_HEIGHT = 96;
-const TALL_SCREEN_HEIGHT = 700;
 
 function EntryContent({ entry, height }: { entry: Entry; height: number }): ReactElement {
   const openEntry = useOpenEntry();
@@ -60,7 +59,11 @@ export function ReviewEntry({
   const { moveToLibrary } = useItemActions();
   const [contentHeight, setContentHeight] = useState(0);
   const isKeyboardVisible = useIsKeyboardVisible();
-  const restingLineCount = useSafeAreaFrame().height >= TALL_SCREEN_HEIGHT ? 3 : 2;
+  const restingLineCount = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT ? 2 : 3;
+
+  async function skipEntry(): Promise<void> {
+    if ((await editor.submitText()) === null) session.skipEntry(id);
+  }
 
   async function keepEntry(): Promise<void> {
     if ((await editor.submitText()) === null) session.recordChange(await moveToLibrary(itemIds));
@@ -93,7 +96,7 @@ export function ReviewEntry({
       </Column>
       <Column>
         <BottomBar>
-          <Button label="Skip" tone="input" style={FLEX_FILL} onPress={() => session.skipEntry(id)} />
+          <Button label="Skip" tone="input" style={FLEX_FILL} onPress={skipEntry} />
           <Button label="Keep" icon="checkmark" tone="confirm" style={{ flex: 2 }} onPress={keepEntry} />
         </BottomBar>
         <DoubleTapGuard />

@@ -1,13 +1,14 @@
 // One tag's name and colour, and the ways to merge or delete it.
 import { type ReactElement, useState } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { Sheet } from '../../components/Sheet';
+import { Sheet, SHEET_PADDING } from '../../components/Sheet';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
-import { FLEX_FILL } from '../../constants/layout';
+import { CONTROL_HEIGHT, FLEX_FILL } from '../../constants/layout';
 import { type CountedTag, TAG_COLORS } from '../../core/models';
 import { isTagNameTooLong, normalizeTagName } from '../../core/text/tagNames';
 import { requestConfirmation } from '../../hooks/useConfirmation';
@@ -20,6 +21,7 @@ import { MergeTargetSheet } from './MergeTargetSheet';
 function ColorPicker({ tag }: { tag: CountedTag }): ReactElement {
   const { setTagColor } = useTagActions();
   const tagColors = useTagColors();
+  const isOneLine = useSafeAreaFrame().width - 2 * SHEET_PADDING >= TAG_COLORS.length * CONTROL_HEIGHT;
   return (
     <Column>
       <Text variant="meta">Colour</Text>
@@ -30,6 +32,7 @@ function ColorPicker({ tag }: { tag: CountedTag }): ReactElement {
           return (
             <Touchable
               key={color}
+              style={{ flexGrow: 1, flexBasis: isOneLine ? 0 : '25%', alignItems: 'center' }}
               role="radio"
               aria-label={color}
               aria-checked={isSelected}

@@ -31,6 +31,7 @@ export function MergeTargetSheet({
         <SearchField label="Search tags" value={searchText} onChangeText={setSearchText} />
       </Column>
       <TagList
+        resultKey={searchText}
         tags={filterTagsByText(mostUsedFirst, searchText)}
         emptyMessage="No tag has that name."
         renderTag={(tag) => (

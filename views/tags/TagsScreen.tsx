@@ -64,6 +64,7 @@ function TagManager({ tags }: { tags: readonly CountedTag[] }): ReactElement {
         )}
       </Column>
       <TagList
+        resultKey={`${sortKey}:${searchText}`}
         tags={filterTagsByText([...tags].sort(COMPARATORS[sortKey]), searchText)}
         emptyMessage="No tag has that name."
         renderTag={(tag) => (

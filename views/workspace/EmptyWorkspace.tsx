@@ -77,25 +77,21 @@ export function EmptyWorkspace({ counts }: { counts: ResultCounts | undefined })
   return (
     <EmptyState
       title="Nothing saved yet"
-      message="Links, screenshots and files, kept on your phone and found by any word inside."
+      message="Keep links, screenshots and files. Find them by any word inside."
     >
       <Card paddingVertical={6}>
         <ListRow
           icon="share-outline"
           iconFill="neutral"
           label="Tap Share in any app"
-          description="A browser, your photos, your files"
+          description="Browser, photos or files"
         />
-        <ListRow
-          icon="pricetag-outline"
-          label="Choose Tagnook"
-          description="It saves and takes you straight back"
-        />
+        <ListRow icon="pricetag-outline" label="Choose Tagnook" description="It saves in a second" />
         <ListRow
           icon="file-tray-outline"
           iconFill="confirm"
           label="Tag it later"
-          description="It waits for you in the Queue"
+          description="It waits in the Queue"
         />
       </Card>
     </EmptyState>

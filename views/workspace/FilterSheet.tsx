@@ -80,6 +80,7 @@ export function FilterSheet({
         )}
       </Column>
       <TagList
+        resultKey={searchText}
         tags={filterTagsByText(sortedTags, searchText)}
         emptyMessage={
           allTags.length === 0 ? 'Tags that you add to items appear here.' : 'No tag has that name.'
