@@ -1,9 +1,11 @@
 // Corrects one typing error: a wrong, missing or extra letter, or two adjacent letters swapped.
 import type { SqlSession } from '../db/database';
+import { bindValue, composeSql, joinFragments, type SqlFragment } from '../db/sqlFragment';
 import { matchWithinOneEdit } from './editDistance';
-import { getPrefixRangeSql, IS_TAG_USED_SQL } from './vocabulary';
+import { getPrefixRangeSql, IS_TAG_USED_SQL, NUMBER_RANGE_END_SQL } from './vocabulary';
 
-const MIN_LETTER_COUNT = 4;
+/** Letters only: a number that is one digit off is another number, not a misspelling. */
+const CORRECTABLE_TERM_PATTERN = /^[\p{L}\p{M}]{4,60}$/u;
 /** Candidates with at least this many items rank equally. */
 const MAX_RANKED_ITEM_COUNT = 1000;
 
@@ -25,16 +27,12 @@ function listEdits(letters: readonly string[]): Edit[] {
   });
 }
 
-function findCandidateTerms(sql: SqlSession, edits: readonly Edit[]): Promise<string[]> {
-  return sql.queryColumn(
-    `WITH edit AS MATERIALIZED (
-       SELECT value ->> 'head' AS head, value ->> 'tail' AS tail, value -> 'patterns' AS patterns FROM json_each(?)
-     )
-     SELECT DISTINCT term FROM edit CROSS JOIN term
-     WHERE ${getPrefixRangeSql('head')} AND instr(term, tail)
-       AND EXISTS (SELECT 1 FROM json_each(patterns) WHERE term GLOB value || '*')`,
-    edits,
-  );
+function selectCandidateTerms({ head, tail, patterns }: Edit): SqlFragment {
+  const range: SqlFragment =
+    head === '' ? [`term > ${NUMBER_RANGE_END_SQL}`] : [getPrefixRangeSql('?'), head, head];
+  const globs = patterns.map((pattern): SqlFragment => ['+term GLOB ?', `${pattern}*`]);
+  return composeSql`SELECT term FROM term
+    WHERE ${range} AND instr(term, ${bindValue(tail)}) AND (${joinFragments(globs, ' OR ')})`;
 }
 
 /**
@@ -42,13 +40,14 @@ function findCandidateTerms(sql: SqlSession, edits: readonly Edit[]): Promise<st
  * that way; then a tag's term wins, then the most frequent.
  */
 export async function correctTypo(sql: SqlSession, typedTerm: string): Promise<string | null> {
-  const letters = [...typedTerm];
-  // A number that is one digit off is another number, not a misspelling.
-  if (letters.length < MIN_LETTER_COUNT || !/^[\p{L}\p{M}]+$/u.test(typedTerm)) return null;
+  if (!CORRECTABLE_TERM_PATTERN.test(typedTerm)) return null;
   const tagTerms = (await sql.queryColumn<string>(`SELECT terms FROM tag WHERE ${IS_TAG_USED_SQL}`))
     .flatMap((terms) => terms.split(' '))
     .filter((term) => matchWithinOneEdit(typedTerm, term) !== null);
-  const candidates = [...tagTerms, ...(await findCandidateTerms(sql, listEdits(letters)))];
+  const indexTerms = await sql.queryColumn<string>(
+    ...joinFragments(listEdits([...typedTerm]).map(selectCandidateTerms), ' UNION '),
+  );
+  const candidates = [...tagTerms, ...indexTerms];
   const [correction] = await sql.queryColumn<string>(
     `WITH candidate AS MATERIALIZED (
        SELECT value ->> 0 AS term, value ->> 1 AS isWholeWord, value ->> 2 AS isTagTerm, (

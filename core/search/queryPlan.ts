@@ -22,6 +22,7 @@ interface Estimates {
 
 const SAMPLE_SIZE = 32;
 const MAX_PLANNED_CONDITION_COUNT = 16;
+const EXCLUSION_LIMIT_FACTOR = 5;
 /** Measured microseconds per candidate, and per posting. Only their ratios matter. */
 const PROBE_COSTS = { token: 3, text: 7, eagerText: 7 };
 const POSTING_COSTS = { merged: 0.25, skipped: 0.03, collected: 0.5 };
@@ -79,6 +80,14 @@ export async function planQuery(
   sortOrder: SortOrder,
   maxCount: number,
 ): Promise<QueryPlan> {
+  // Exclusions alone, as in the unfiltered library, usually let most items pass.
+  if (conditions.every(({ isNegated }) => isNegated) && conditions.length <= MAX_PLANNED_CONDITION_COUNT) {
+    return {
+      mergedConditions: [],
+      probedConditions: [...conditions],
+      candidateLimit: EXCLUSION_LIMIT_FACTOR * maxCount,
+    };
+  }
   if (
     conditions.length > MAX_PLANNED_CONDITION_COUNT ||
     (sortOrder !== 'title' && isMergeCheap(conditions))

@@ -5,7 +5,7 @@ import type { HighlightTerm } from '../text/highlight';
 import { truncateText } from '../text/limits';
 import { getQueryTerms, UNSPACED_RUN_PATTERN } from '../text/terms';
 import { correctTypo } from './correctTypo';
-import { getPrefixRangeSql, IS_TAG_USED_SQL, IS_TERM_INDEXED_SQL } from './vocabulary';
+import { getPrefixRangeSql, IS_TAG_USED_SQL, IS_TERM_INDEXED_SQL, NUMBER_RANGE_END_SQL } from './vocabulary';
 
 /** `term` differs from `typedTerm` when a typo was corrected. */
 export interface ResolvedTerm extends HighlightTerm {
@@ -55,7 +55,8 @@ async function resolveSubstring(sql: SqlSession, term: string): Promise<Resolved
   if (term.length < MIN_SUBSTRING_LENGTH) return null;
   const [tagRowIds, expansion] = await sql.queryJson<[number[], string[]]>(
     `SELECT json_array(${getTagRowIdsSql('?1')}, json_group_array(term))
-     FROM term WHERE instr(term, ?1) AND ${IS_TERM_INDEXED_SQL}`,
+     FROM term WHERE term ${/^\d/.test(term) ? '<' : '>'} ${NUMBER_RANGE_END_SQL}
+       AND instr(term, ?1) AND ${IS_TERM_INDEXED_SQL}`,
     term,
   );
   if (tagRowIds.length + expansion.length === 0) return null;

@@ -6,6 +6,9 @@ import { isPositionMarker } from './documentTerms';
 export const IS_TERM_INDEXED_SQL = `EXISTS (SELECT 1 FROM text_fts('"' || term || '"'))`;
 export const IS_TAG_USED_SQL = 'EXISTS (SELECT 1 FROM item_tag WHERE tag_id = tag.id)';
 
+/** A term has only digits or none. The numbers sort before this character, and all other terms after it. */
+export const NUMBER_RANGE_END_SQL = `':'`;
+
 const PRUNE_BATCH_SIZE = 1000;
 
 /** True for the terms that start with `prefixSql`. U+10FFFF is the highest code point. */

@@ -32,7 +32,7 @@ function listResolutions(typedTerm: string, vocabulary: string[]): SearchTerm[] 
   if (typedTerm.length >= 3 && vocabulary.some((term) => term.includes(typedTerm))) {
     return [{ ...unchanged, isSubstring: true }];
   }
-  if (!/^[\p{L}\p{M}]{4,}$/u.test(typedTerm)) return [unchanged];
+  if (!/^[\p{L}\p{M}]{4,60}$/u.test(typedTerm)) return [unchanged];
   const corrections = vocabulary.filter((term) =>
     [...term].some((_, index, letters) => isWithinOneEdit([...typedTerm], letters.slice(0, index + 1))),
   );
