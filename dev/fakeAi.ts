@@ -8,14 +8,14 @@ export const FAKE_AI_MODES = ['answer', 'refuse', 'slow', 'offline'] as const;
 /** "refuse" rejects every key. "slow" never answers, so the request times out. */
 export type FakeAiMode = (typeof FAKE_AI_MODES)[number];
 
-export interface FakeAi {
+interface FakeAi {
   getMode(): FakeAiMode;
   /** Requests that mode "slow" holds are then handled in the new mode. */
   setMode(mode: FakeAiMode): void;
   handleRequest: RequestHandler;
 }
 
-export interface AiInput {
+interface AiInput {
   title: string;
   text: string;
   existingTags: string[];

@@ -50,10 +50,10 @@ export function createFakeNetwork(): FakeNetwork {
       };
       requests.push(recordedRequest);
       request.signal.throwIfAborted();
-      const abortion = new Promise<never>((_, reject) => {
+      const abortRejection = new Promise<never>((_, reject) => {
         request.signal.addEventListener('abort', () => reject(request.signal.reason));
       });
-      return Promise.race([handleRequest(recordedRequest), abortion]);
+      return Promise.race([handleRequest(recordedRequest), abortRejection]);
     },
   };
 }

@@ -33,13 +33,13 @@ export function useAiAutoSort(): AutoSort {
     async startRun(confirmPlan) {
       const plan = await planAutoSort(context);
       if (!(await confirmPlan(plan))) return;
-      const reportProgress = (completedCount: number): void =>
+      const onProgress = (completedCount: number): void =>
         setProgress({ completedCount, totalCount: plan.unsentIds.length });
       controller.current = new AbortController();
       setResult(null);
-      reportProgress(0);
+      onProgress(0);
       try {
-        setResult(await runAutoSort(context, plan, { signal: controller.current.signal, reportProgress }));
+        setResult(await runAutoSort(context, plan, { signal: controller.current.signal, onProgress }));
       } finally {
         setProgress(null);
       }

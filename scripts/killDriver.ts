@@ -8,7 +8,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { createKillRunner, type RoundResult } from '../tests/faults/killRounds';
 
-const OPTIONS_SCHEMA = z.object({
+const optionsSchema = z.object({
   rounds: z.coerce.number().int().positive().default(200),
   seed: z.coerce
     .number()
@@ -18,7 +18,7 @@ const OPTIONS_SCHEMA = z.object({
 
 async function runKillRounds(): Promise<void> {
   const { values } = parseArgs({ options: { rounds: { type: 'string' }, seed: { type: 'string' } } });
-  const { rounds: roundCount, seed } = OPTIONS_SCHEMA.parse(values);
+  const { rounds: roundCount, seed } = optionsSchema.parse(values);
   const directory = mkdtempSync(join(tmpdir(), 'tagnook-kill-'));
   console.log(`seed=${seed} directory=${directory} (kept after a failure)`);
   const runRound = createKillRunner(directory, seed);

@@ -1,13 +1,14 @@
-// Asks one provider for tags: one retry after a timeout or a 429, and one plainer request after a 400.
+// Asks one provider for tags: one retry after a timeout or a 429, and one fallback request after a 400.
 import { HttpError, type HttpResponse, MAX_RESPONSE_BYTES, sendHttpRequest } from '../network/httpClient';
 import type { NetworkService } from '../services';
 import { decodeText } from '../text/decodeText';
+import { parseJson } from '../text/parseJson';
 import { anthropicAdapter } from './adapters/anthropic';
 import { customAdapter, openAiAdapter } from './adapters/chatCompletions';
 import { geminiAdapter } from './adapters/gemini';
 import type { ProviderAdapter, RequestContent } from './adapters/providerAdapter';
 import { AI_FAILURES, type AiResult } from './aiResults';
-import { parseAnswer, parseJson } from './parseAnswer';
+import { parseAnswer } from './parseAnswer';
 import { ANSWER_SCHEMA, formatInput, INSTRUCTIONS } from './prompt';
 import {
   classifyProviderError,
@@ -28,7 +29,7 @@ const ADAPTERS: Record<EnabledProvider, ProviderAdapter> = {
   custom: customAdapter,
 };
 
-export interface AiClient {
+interface AiClient {
   suggestTags(title: string, text: string, existingTags: readonly string[]): Promise<AiResult>;
 }
 

@@ -31,10 +31,10 @@ const getItemStates = (items) => Promise.all(items.map(core.getItemState));
 test('sends the backlog, reports progress and counts, and Undo restores the queue', async () => {
   const items = await captureBacklog('A', 'B', 'C');
   core.setAnswers({ A: { trip: 0.9, hotel: 0.5 }, B: { trip: 0.79 }, C: { trip: 0.8 } });
-  const reportProgress = jest.fn();
-  const result = await sortQueue({ reportProgress });
+  const onProgress = jest.fn();
+  const result = await sortQueue({ onProgress });
   expect(result).toMatchObject({ movedItemCount: 2, stayedItemCount: 1, failure: null });
-  expect(reportProgress.mock.calls).toEqual([[1], [2], [3]]);
+  expect(onProgress.mock.calls).toEqual([[1], [2], [3]]);
   expect(await getItemStates(items)).toEqual([
     { status: 'library', tags: ['trip'], pending: ['hotel'] },
     { status: 'queued', tags: [], pending: ['trip'] },

@@ -3,8 +3,9 @@ import { commitChange, type CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import type { MoveResult } from '../items/moveItems';
 import type { AiRequestOptions } from './aiClient';
+import { readAiConfig } from './aiConfig';
+import { isKeyCurrent, readAiConnection } from './aiConnection';
 import { AI_FAILURES, type AiFailure } from './aiResults';
-import { isKeyCurrent, readAiConfig, readAiConnection } from './aiSettings';
 import type { AiConnection } from './providers';
 import { readTagRequest, requestTags } from './requestTags';
 import { sortItems } from './sortItems';
@@ -35,9 +36,9 @@ export interface AutoSortResult extends MoveResult {
   failure: AiFailure | null;
 }
 
-export interface AutoSortOptions extends Omit<AiRequestOptions, 'canSendRequest'> {
+interface AutoSortOptions extends Omit<AiRequestOptions, 'canSendRequest'> {
   /** `completedCount` counts the items of `unsentIds`. */
-  reportProgress?(completedCount: number): void;
+  onProgress?(completedCount: number): void;
 }
 
 export async function planAutoSort({ database }: CoreContext): Promise<AutoSortPlan> {
@@ -140,7 +141,7 @@ export async function runAutoSort(
       moves.push(result);
       consecutiveFailureCount = 0;
     }
-    options.reportProgress?.(index + 1);
+    options.onProgress?.(index + 1);
   }
   return createResult(failure);
 }

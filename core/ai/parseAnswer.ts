@@ -1,21 +1,13 @@
 // Turns a model's answer into at most five valid, distinct tags.
 import { z } from 'zod';
 import { LIMITS } from '../models';
+import { parseJson } from '../text/parseJson';
 import { isTagNameTooLong, parseTagNames } from '../text/tagNames';
 import type { SuggestedTag } from './aiResults';
 
 // A confidence outside 0-1 is not rescaled: 95 must not move an item.
 const entrySchema = z.object({ tag: z.string(), confidence: z.number().min(0).max(1).catch(0) });
 const answerSchema = z.object({ tags: z.array(entrySchema.catch({ tag: '', confidence: 0 })) });
-
-/** Undefined when `text` is not JSON. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** Without a schema, models put reasoning, prose and code fences around the object. */
 function findJsonObject(text: string): unknown {

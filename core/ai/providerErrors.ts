@@ -30,7 +30,7 @@ const envelopeSchema = z.object({
 });
 const choicesSchema = z.object({ choices: z.array(envelopeSchema) });
 
-export interface ProviderError {
+interface ProviderError {
   httpStatus: number;
   /** Undefined unless the body is a JSON error. */
   error: z.infer<typeof errorSchema> | undefined;

@@ -3,7 +3,7 @@ import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import type { AiRequestOptions } from './aiClient';
 import type { AiResult } from './aiResults';
-import { isKeyCurrent, recordKeyState } from './aiSettings';
+import { isKeyCurrent, recordKeyState } from './aiConnection';
 import { MAX_SENT_TEXT_LENGTH } from './prompt';
 import type { AiConnection } from './providers';
 

@@ -1,14 +1,14 @@
-// Cleans a typed or pasted key, model name and base URL, and refuses what cannot work.
+// Normalizes a typed or pasted key, model name and base URL, and refuses what cannot work.
 import { UserFacingError } from '../errors';
 import { parseWebUrl } from '../text/urls';
 
 /** Removes whitespace and invisible characters anywhere, and the quotes of a configuration file. */
-export function cleanPastedValue(text: string): string {
+export function normalizePastedValue(text: string): string {
   return text.replace(/[\s\p{Cc}\p{Cf}]/gu, '').replace(/^["'`“‘]|["'`”’]$/g, '');
 }
 
 export function parseApiKey(text: string): string {
-  const apiKey = cleanPastedValue(text.replace(/^\s*Bearer\s/i, ''));
+  const apiKey = normalizePastedValue(text.replace(/^\s*Bearer\s/i, ''));
   // An HTTP header value is printable ASCII.
   if (/[^!-~]/.test(apiKey))
     throw new UserFacingError('This key has characters that don’t belong in a key. Copy it again.');
@@ -17,7 +17,7 @@ export function parseApiKey(text: string): string {
 
 /** Empty for empty `text`. A missing scheme means https. */
 export function parseBaseUrl(text: string): string {
-  const address = cleanPastedValue(text);
+  const address = normalizePastedValue(text);
   if (address === '') return '';
   const url = parseWebUrl(/^[a-z][a-z\d+.-]*:(?!\d)/i.test(address) ? address : `https://${address}`);
   if (!url) throw new UserFacingError('Enter an address such as https://example.com/v1.');

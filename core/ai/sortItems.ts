@@ -7,7 +7,7 @@ import { writeAcceptedSuggestions } from './suggestions';
 const CONFIDENCE_THRESHOLD = 0.8;
 
 /** SQL that is true when the item with this table alias has a tag that was suggested with confidence. */
-function formatQualifiesSql(alias: string): string {
+function formatQualificationSql(alias: string): string {
   return `EXISTS (
     SELECT 1 FROM tag_suggestion CROSS JOIN tag USING (name)
       CROSS JOIN item_tag ON tag_id = tag.id AND item_tag.item_id = ${alias}.id
@@ -30,8 +30,8 @@ export async function sortItems(
   const qualifiedRowIds = await sql.queryColumn<number>(
     `SELECT item.id FROM json_each(?) CROSS JOIN item ON item.id = value
      GROUP BY item.bundle_id, iif(item.bundle_id IS NULL, item.id, NULL)
-     HAVING ${formatQualifiesSql('item')} AND NOT EXISTS (
-       SELECT 1 FROM item AS member WHERE member.bundle_id = item.bundle_id AND NOT ${formatQualifiesSql('member')})`,
+     HAVING ${formatQualificationSql('item')} AND NOT EXISTS (
+       SELECT 1 FROM item AS member WHERE member.bundle_id = item.bundle_id AND NOT ${formatQualificationSql('member')})`,
     itemRowIds,
   );
   const movedRowIds = await writeItemStatus(sql, qualifiedRowIds, 'library');

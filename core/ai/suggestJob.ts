@@ -1,6 +1,7 @@
 // Asks for a new capture's tags and, with auto-sort on, sorts it. A failed request leaves it unsuggested.
 import type { JobHandler } from '../jobs/jobHandler';
-import { readAiConfig, readAiConnection } from './aiSettings';
+import { readAiConfig } from './aiConfig';
+import { readAiConnection } from './aiConnection';
 import { readTagRequest, requestTags } from './requestTags';
 import { sortItems } from './sortItems';
 import { writeSuggestions } from './suggestions';

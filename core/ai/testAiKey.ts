@@ -2,7 +2,7 @@
 import type { CoreContext } from '../context';
 import type { AiRequestOptions } from './aiClient';
 import { AI_FAILURES, type AiResult } from './aiResults';
-import { readAiConnection, recordKeyState } from './aiSettings';
+import { readAiConnection, recordKeyState } from './aiConnection';
 import { requestTags, type TagRequest } from './requestTags';
 
 const SAMPLE_REQUEST: TagRequest = {

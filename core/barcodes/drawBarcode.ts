@@ -36,30 +36,38 @@ interface Symbology {
 
 const ASCII_PATTERN = /^[\0-\x7f]+$/;
 const ANY_TEXT_PATTERN = /[^]/;
-const LINEAR = { paddingwidth: 12, paddingheight: 6 };
-const MATRIX = { paddingwidth: 8, paddingheight: 8 };
+const LINEAR_PADDING = { paddingwidth: 12, paddingheight: 6 };
+const MATRIX_PADDING = { paddingwidth: 8, paddingheight: 8 };
 
 const SYMBOLOGIES: Record<Exclude<BarcodeFormat, 'other'>, Symbology> = {
-  qr: { encode: qrcode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  aztec: { encode: azteccode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  data_matrix: { encode: datamatrix, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  pdf417: { encode: pdf417, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX },
-  ean13: { encode: ean13, payloadPattern: /^\d{13}$/, options: LINEAR },
-  ean8: { encode: ean8, payloadPattern: /^\d{8}$/, options: LINEAR },
-  upc_a: { encode: upca, payloadPattern: /^\d{12}$/, options: LINEAR },
-  upc_e: { encode: upce, payloadPattern: /^\d{8}$/, options: LINEAR },
-  code128: { encode: code128, payloadPattern: ASCII_PATTERN, options: LINEAR },
+  qr: { encode: qrcode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX_PADDING },
+  aztec: { encode: azteccode, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX_PADDING },
+  data_matrix: { encode: datamatrix, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX_PADDING },
+  pdf417: { encode: pdf417, payloadPattern: ANY_TEXT_PATTERN, options: MATRIX_PADDING },
+  ean13: { encode: ean13, payloadPattern: /^\d{13}$/, options: LINEAR_PADDING },
+  ean8: { encode: ean8, payloadPattern: /^\d{8}$/, options: LINEAR_PADDING },
+  upc_a: { encode: upca, payloadPattern: /^\d{12}$/, options: LINEAR_PADDING },
+  upc_e: { encode: upce, payloadPattern: /^\d{8}$/, options: LINEAR_PADDING },
+  code128: { encode: code128, payloadPattern: ASCII_PATTERN, options: LINEAR_PADDING },
   code39: {
     // The extended encoder escapes $ / + %, which the standard alphabet holds as they are.
     encode: (options, drawing) =>
       (/^[\dA-Z .$/+%-]+$/.test(options.text) ? code39 : code39ext)(options, drawing),
     payloadPattern: ASCII_PATTERN,
-    options: LINEAR,
+    options: LINEAR_PADDING,
   },
-  code93: { encode: code93ext, payloadPattern: ASCII_PATTERN, options: { ...LINEAR, includecheck: true } },
-  itf: { encode: interleaved2of5, payloadPattern: /^(\d\d)+$/, options: LINEAR },
+  code93: {
+    encode: code93ext,
+    payloadPattern: ASCII_PATTERN,
+    options: { ...LINEAR_PADDING, includecheck: true },
+  },
+  itf: { encode: interleaved2of5, payloadPattern: /^(\d\d)+$/, options: LINEAR_PADDING },
   // A decoder that drops the start and stop letters leaves them unknown.
-  codabar: { encode: rationalizedCodabar, payloadPattern: /^[A-D][\d$:/.+-]+[A-D]$/, options: LINEAR },
+  codabar: {
+    encode: rationalizedCodabar,
+    payloadPattern: /^[A-D][\d$:/.+-]+[A-D]$/,
+    options: LINEAR_PADDING,
+  },
 };
 
 /** Without the ECI marker for UTF-8, a scanner assumes Latin-1 or guesses. */

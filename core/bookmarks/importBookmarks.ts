@@ -8,10 +8,10 @@ export interface BookmarkImportOptions {
   /** An abort keeps the batches that are saved, and the import resolves with their counts. */
   signal?: AbortSignal;
   /** Counts distinct links. The first call comes when the whole file has been checked. */
-  onProgress?: (doneCount: number, totalCount: number) => void;
+  onProgress?: (completedCount: number, totalCount: number) => void;
 }
 
-export interface BookmarkImportResult {
+interface BookmarkImportResult {
   importedCount: number;
   /** Entries that are no web link, or whose URL is earlier in the file or already saved. */
   skippedCount: number;
@@ -28,7 +28,7 @@ export async function importBookmarks(
   { signal, onProgress }: BookmarkImportOptions = {},
 ): Promise<BookmarkImportResult> {
   const result = { importedCount: 0, skippedCount: 0, shortenedCount: 0 };
-  let doneCount = 0;
+  let completedCount = 0;
   const throwIfCancelled = (): void => {
     if (signal?.aborted) throw new ImportCancelledError();
   };
@@ -53,14 +53,14 @@ export async function importBookmarks(
       result.importedCount += importedCount;
       result.skippedCount += batch.length - importedCount;
       result.shortenedCount += shortenedCount;
-      doneCount += batch.length;
-      onProgress?.(doneCount, bookmarks.length);
+      completedCount += batch.length;
+      onProgress?.(completedCount, bookmarks.length);
     }
   } catch (error) {
     if (!(error instanceof ImportCancelledError)) throw error;
   } finally {
     // One event for the whole import: one per batch would reload every list hundreds of times.
-    if (doneCount > 0) context.events.emitEvent({ type: 'changed' });
+    if (completedCount > 0) context.events.emitEvent({ type: 'changed' });
   }
   return result;
 }

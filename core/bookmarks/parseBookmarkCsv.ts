@@ -1,5 +1,6 @@
 // Reads the CSV exports of Pocket, Raindrop and Instapaper, and any other table with a URL column.
 import { z } from 'zod';
+import { parseJson } from '../text/parseJson';
 import { parseTagNames } from '../text/tagNames';
 import { type BookmarkSource, createLineError, type RawBookmark } from './bookmarkSource';
 import { completeUrl, hasUrlScheme } from './completeUrl';
@@ -7,16 +8,12 @@ import { type CsvField, type CsvHeader, getColumnIndexes, normalizeColumnName } 
 import { readCsvRows } from './readCsvRows';
 import { isReadingStatusFolder, isRootFolder } from './rootFolders';
 
-const TAG_ARRAY_SCHEMA = z.array(z.union([z.string(), z.number().transform(String)]));
+const tagArraySchema = z.array(z.union([z.string(), z.number().transform(String)]));
 
 /** Instapaper writes a JSON array, Pocket "a|b" and Raindrop "a, b". */
 function parseTagCell(cell: string): string[] {
   if (!/^\[\s*(["\d].*|[^\],]*,[^\]]*)?\]$/.test(cell)) return parseTagNames(cell.replace(/[|;]/g, ','));
-  try {
-    return TAG_ARRAY_SCHEMA.parse(JSON.parse(cell));
-  } catch {
-    return parseTagCell(cell.replace(/["[\]]/g, ''));
-  }
+  return tagArraySchema.safeParse(parseJson(cell)).data ?? parseTagCell(cell.replace(/["[\]]/g, ''));
 }
 
 /** Instapaper's folders are flat. Raindrop writes a path, as "a / b" or "a/b". */

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { type BookmarkSource, createLineError } from './bookmarkSource';
 import type { CsvHeader } from './findCsvHeader';
 
-export interface CsvRow {
+interface CsvRow {
   cells: string[];
   /** The index in the text at which the row starts. */
   offset: number;

@@ -9,10 +9,10 @@ const ROOT_ATTRIBUTES = [
 ];
 const SAFARI_READING_LIST_ID = 'com.apple.readinglist';
 
-const createNameSet = (names: string): Set<string> => new Set(names.trim().split(/\s*[,\n]\s*/));
+const parseNameList = (names: string): Set<string> => new Set(names.trim().split(/\s*[,\n]\s*/));
 
 // One line per language. These apply at any depth, because a browser nests the roots that it imports from another.
-const BROWSER_ROOT_NAMES = createNameSet(`
+const BROWSER_ROOT_NAMES = parseNameList(`
   bookmarks bar, bookmarks toolbar, bookmarks menu, other bookmarks, mobile bookmarks, unsorted bookmarks
   favorites bar, other favorites, mobile favorites, favourites bar, other favourites, mobile favourites
   lesezeichenleiste, lesezeichen-symbolleiste, lesezeichen-menü, lesezeichenmenü, weitere lesezeichen, andere lesezeichen, mobile lesezeichen, favoritenleiste, weitere favoriten
@@ -31,17 +31,17 @@ const BROWSER_ROOT_NAMES = createNameSet(`
 `);
 
 // Vivaldi, Opera, Google Bookmarks, Raindrop and this app. Deeper folders with these names are the user's.
-const TOP_LEVEL_ROOT_NAMES = createNameSet('bookmarks, speed dial, unlabeled, unsorted, tagnook');
+const TOP_LEVEL_ROOT_NAMES = parseNameList('bookmarks, speed dial, unlabeled, unsorted, tagnook');
 
 // Safari writes no ADD_DATE, which tells its roots from a user's top-level folder in another browser.
-const SAFARI_ROOT_NAMES = createNameSet(`
+const SAFARI_ROOT_NAMES = parseNameList(`
   favorites, favourites, reading list, tab group favorites, tab group favourites
   favoriten, favoris, favoritos, preferiti, favorieten, favoritter, favoriter, ulubione, favoriler, избранное
   お気に入り, 个人收藏, 喜好項目, 즐겨찾기
 `);
 
 // Pocket and Instapaper.
-const READING_STATUS_NAMES = createNameSet('unread, archive, read archive');
+const READING_STATUS_NAMES = parseNameList('unread, archive, read archive');
 
 export function isRootFolder(name: string, isTopLevel: boolean): boolean {
   const normalizedName = normalizeTagName(name);

@@ -1,5 +1,4 @@
 // Reads the text and barcodes of a stored file.
-import type { CoreContext } from '../context';
 import { getStoredFileUri } from '../files/locations';
 import { runWithReader } from '../files/readRange';
 import type { JobHandler, JobInput } from '../jobs/jobHandler';
@@ -38,19 +37,12 @@ async function readStoredFile(
   );
 }
 
-async function isLastAttempt({ database }: CoreContext, itemRowId: number): Promise<boolean> {
-  const attemptCount = await database.runRead((sql) =>
-    sql.queryNumber(`SELECT attempt_count FROM job WHERE item_id = ? AND type = 'extract'`, itemRowId),
-  );
-  return attemptCount >= LIMITS.jobAttempts;
-}
-
 export const extractJob: JobHandler = {
   async runJob(context, input) {
     const result = await collectContent((collector) => readStoredFile(context.services, input, collector));
     await input.checkCancellation();
     // The last attempt keeps what a partly damaged file gave.
-    if ('error' in result && !(await isLastAttempt(context, input.itemRowId))) throw result.error;
+    if ('error' in result && !input.isLastAttempt) throw result.error;
     return prepareJobResult(input.itemRowId, result);
   },
   commitFailure: (sql, itemRowId) => writeExtractionState(sql, itemRowId, 'unreadable'),

@@ -9,6 +9,7 @@ export type JobType = 'duplicate' | 'thumbnail' | 'extract' | 'page' | 'suggest'
 export interface JobInput {
   item: Item;
   itemRowId: number;
+  isLastAttempt: boolean;
   /** True when a delay of the handler's own, before it repeats a request, is to be skipped too. */
   skipRetryDelays?: boolean;
   /** Creates and returns a directory that the runner removes after the job. */

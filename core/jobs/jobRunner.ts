@@ -1,7 +1,7 @@
 // Decides when jobs run: after each change, on reconnecting and after a retry delay. When idle, it compacts the
 // index.
 import { Mutex } from 'async-mutex';
-import { reconcileApiKey } from '../ai/aiSettings';
+import { reconcileApiKey } from '../ai/aiConnection';
 import type { CoreContext } from '../context';
 import { removeStaleFiles } from '../files/cleanup';
 import { createYieldPoint } from '../scheduling';

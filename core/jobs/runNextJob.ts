@@ -9,7 +9,7 @@ import type { JobResult } from './jobHandler';
 
 export const RETRY_DELAY_MS = 2000;
 
-export interface JobOptions {
+interface JobOptions {
   skipRetryDelays?: boolean;
   waitWhilePaused?: () => Promise<void>;
 }
@@ -107,6 +107,7 @@ export async function runNextJob(
       const input = {
         item: job.item,
         itemRowId: job.itemRowId,
+        isLastAttempt: job.attemptCount + 1 === LIMITS.jobAttempts,
         skipRetryDelays: options.skipRetryDelays,
         createTemporaryDirectory,
         checkCancellation,

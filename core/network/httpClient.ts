@@ -6,7 +6,7 @@ import { parseWebUrl } from '../text/urls';
 
 export const MAX_RESPONSE_BYTES = 2 * 1024 * 1024;
 
-export interface HttpRequest {
+interface HttpRequest {
   method: 'GET' | 'POST';
   url: string;
   headers: Record<string, string>;

@@ -16,15 +16,8 @@ async function undoStep(sql: SqlSession, step: UndoStep): Promise<void> {
     case 'tagsRemoved':
       for (const [tagRowId, tagRows] of groupByKey(step.rows, (row) => row.tagRowId)) {
         for (const [origin, rows] of groupByKey(tagRows, (row) => row.origin)) {
-          await indexItemTags(
-            sql,
-            await insertItemTags(
-              sql,
-              tagRowId,
-              rows.map((row) => row.itemRowId),
-              origin,
-            ),
-          );
+          const itemRowIds = rows.map((row) => row.itemRowId);
+          await indexItemTags(sql, await insertItemTags(sql, tagRowId, itemRowIds, origin));
         }
       }
       return;

@@ -30,11 +30,11 @@ const BODYLESS_STATUSES = [204, 205, 304];
 
 const getFileUri = (path: string): string => pathToFileURL(resolve(path)).href;
 
-const strings = z.array(z.string());
-const optionalString = z.string().optional();
-const nullableString = z.string().nullable().default(null);
-const sharedFile = z
-  .object({ path: z.string(), name: nullableString, mimeType: nullableString })
+const stringsSchema = z.array(z.string());
+const optionalStringSchema = z.string().optional();
+const nullableStringSchema = z.string().nullable().default(null);
+const sharedFileSchema = z
+  .object({ path: z.string(), name: nullableStringSchema, mimeType: nullableStringSchema })
   .transform(({ path, ...file }) => ({ ...file, uri: getFileUri(path), isTemporary: false }));
 
 function defineCommand<Shape extends z.ZodRawShape>(
@@ -60,10 +60,10 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
   return {
     capture: defineCommand(
       {
-        text: nullableString,
-        subject: nullableString,
-        files: z.array(sharedFile).optional(),
-        tags: strings.default([]),
+        text: nullableStringSchema,
+        subject: nullableStringSchema,
+        files: z.array(sharedFileSchema).optional(),
+        tags: stringsSchema.default([]),
       },
       async ({ tags, ...share }) => {
         const { items, failures } = await captureShare(context, share);
@@ -75,19 +75,19 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
     runJobs: () => jobRunner.drainJobs({ skipRetryDelays: true }),
     listItems: async () => serializeItems(context, await listItemIds(context)),
     updateItem: defineCommand(
-      { itemId: z.string(), title: optionalString, note: optionalString },
+      { itemId: z.string(), title: optionalStringSchema, note: optionalStringSchema },
       ({ itemId, ...changes }) => updateItem(context, itemId, changes),
     ),
-    addTags: defineCommand({ itemIds: strings, tags: strings }, async ({ itemIds, tags }) => {
+    addTags: defineCommand({ itemIds: stringsSchema, tags: stringsSchema }, async ({ itemIds, tags }) => {
       await addTags(context, itemIds, tags);
     }),
-    moveToLibrary: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+    moveToLibrary: defineCommand({ itemIds: stringsSchema }, async ({ itemIds }) => {
       await moveToLibrary(context, itemIds);
     }),
-    deleteItems: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+    deleteItems: defineCommand({ itemIds: stringsSchema }, async ({ itemIds }) => {
       await deleteItems(context, itemIds);
     }),
-    removeFromBundle: defineCommand({ itemIds: strings }, async ({ itemIds }) => {
+    removeFromBundle: defineCommand({ itemIds: stringsSchema }, async ({ itemIds }) => {
       await removeFromBundle(context, itemIds);
     }),
     mergeDuplicate: defineCommand({ itemId: z.string() }, async ({ itemId }) => {
@@ -96,7 +96,7 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
     search: defineCommand(
       {
         query: z.string(),
-        tags: strings.default([]),
+        tags: stringsSchema.default([]),
         sort: z.enum(SORT_ORDERS).default('newest'),
         includeQueue: z.boolean().default(false),
       },
@@ -121,9 +121,9 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
     configureAi: defineCommand(
       {
         provider: z.enum(AI_PROVIDERS),
-        apiKey: optionalString,
-        model: optionalString,
-        baseUrl: optionalString,
+        apiKey: optionalStringSchema,
+        model: optionalStringSchema,
+        baseUrl: optionalStringSchema,
         autoSort: z.boolean().optional(),
       },
       async (settings) => {
@@ -154,7 +154,7 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
       return { paths: files.map(({ uri }) => fileURLToPath(uri)), ...summary };
     }),
     importFile: defineCommand({ path: z.string() }, ({ path }) =>
-      importFile(context, sharedFile.parse({ path, name: basename(path) })),
+      importFile(context, sharedFileSchema.parse({ path, name: basename(path) })),
     ),
     deleteAllData: () => deleteAllData(context),
   };

@@ -22,6 +22,8 @@ function openImage(uri: string): Sharp {
   return sharp(fileURLToPath(uri), { autoOrient: true, failOn: 'error' }).flatten({ background: 'white' });
 }
 
+const convertToPng = (uri: string): Promise<Buffer> => openImage(uri).png({ compressionLevel: 1 }).toBuffer();
+
 async function startOcrWorker(): Promise<Worker> {
   const worker = await createWorker('eng', OEM.LSTM_ONLY, {
     langPath: join(dirname(require.resolve('@tesseract.js-data/eng')), '4.0.0_best_int'),
@@ -51,7 +53,7 @@ export async function createThumbnail(
 }
 
 export async function recognizeText(imageUri: string): Promise<string> {
-  const image = await openImage(imageUri).png({ compressionLevel: 1 }).toBuffer();
+  const image = await convertToPng(imageUri);
   return workerMutex.runExclusive(async () => {
     clearTimeout(idleTimer);
     ocrWorker ??= await startOcrWorker();
@@ -68,6 +70,6 @@ export async function decodeBarcodes(imageUri: string): Promise<Barcode[]> {
     prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(bytes).buffer }, fireImmediately: true }),
   );
   await barcodeModule;
-  const image = await openImage(imageUri).png({ compressionLevel: 1 }).toBuffer();
+  const image = await convertToPng(imageUri);
   return (await readBarcodes(image, BARCODE_READER_OPTIONS)).map(convertReadResult);
 }

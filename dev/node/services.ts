@@ -7,7 +7,7 @@ import { createMemoryPreferences, createMemorySecrets } from '../memoryStores';
 import { createNodeFiles } from './files';
 import { createNodeSqlite } from './sqlite';
 
-export interface NodeServices extends CoreServices {
+interface NodeServices extends CoreServices {
   network: FakeNetwork;
 }
 

@@ -20,7 +20,7 @@ export interface StoredItem extends ItemState {
   filePath: string | null;
 }
 
-export interface WorkloadStep {
+interface WorkloadStep {
   command: string;
   fields?: object;
   expectedItems: ItemState[];

@@ -13,7 +13,7 @@ import type { UndoStep } from '../../core/undo/undoSteps';
 import { createTagNames, type TestCore } from '../support/testCore';
 import { type LibraryModel, MAX_TAG_COUNT } from './libraryModel';
 
-export interface CommandState {
+interface CommandState {
   core: TestCore;
   undoStack: { undoSteps: UndoStep[]; revertModel(): void }[];
   /** Runs after each command. */

@@ -3,17 +3,17 @@ import type { EntryFilter, ItemKind, ItemStatus, SortOrder } from '../../core/mo
 
 export const MAX_TAG_COUNT = 20;
 
-export interface ModelTag {
+interface ModelTag {
   id: string;
   name: string;
 }
 
-export interface ModelBundle {
+interface ModelBundle {
   id: string;
   editedTitle: string;
 }
 
-export interface ModelItem {
+interface ModelItem {
   id: string;
   kind: ItemKind;
   title: string;

@@ -4,7 +4,7 @@ import { detectFileType, SIGNATURE_BYTE_COUNT } from '../../capture/detectFileTy
 import type { RangeReader } from '../../services';
 import { decodeText } from '../../text/decodeText';
 
-export type DocumentFormat = 'zip' | 'compound' | 'email' | 'html' | 'xhtml' | 'svg' | 'text' | 'binary';
+type DocumentFormat = 'zip' | 'compound' | 'email' | 'html' | 'xhtml' | 'svg' | 'text' | 'binary';
 
 export const HEADER_BYTE_COUNT = 4096;
 

@@ -2,7 +2,7 @@
 import { type Attributes, findElements } from '../markup/parseMarkup';
 import { type DocumentPackage, resolvePartName } from './documentPackage';
 
-export interface Relationships {
+interface Relationships {
   /** `types` are the last segments of relationship type URIs, such as "header". */
   listPartNames(...types: string[]): string[];
   /** The part that an element's `r:id` attribute refers to. */

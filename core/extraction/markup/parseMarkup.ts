@@ -8,7 +8,7 @@ const SLICE_LENGTH = 16 * 1024;
 const MAX_DEPTH = 250_000;
 
 export type Markup = string | AsyncIterable<string>;
-export type MarkupLanguage = 'html' | 'xhtml' | 'xml';
+type MarkupLanguage = 'html' | 'xhtml' | 'xml';
 export type Attributes = Partial<Record<string, string>>;
 
 /** In XML, `name` has no namespace prefix. */

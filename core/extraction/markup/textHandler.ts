@@ -1,7 +1,7 @@
 // Lays markup out as plain text: whitespace collapses, and elements add the separators that they show as.
 import type { MarkupHandler } from './parseMarkup';
 
-/** From the weakest to the strongest. Where several meet, the strongest is written. */
+/** In ascending precedence. Of adjacent separators, only the highest is written. */
 const SEPARATORS = ['', ' ', '\t', '\n'] as const;
 export type Separator = (typeof SEPARATORS)[number];
 

@@ -32,12 +32,12 @@ const INTERSTITIAL_TITLE_PATTERN = new RegExp(`^(${INTERSTITIAL_TITLES.join('|')
 // These identify a challenge in any language. A page that only quotes them has its angle brackets escaped.
 const CHALLENGE_SCRIPT_PATTERN =
   /<script[^<>]*>[^<]{0,40}window\._cf_chl_opt\s*=|<(script|iframe)[^<>]*(captcha-delivery\.com\/|_Incapsula_Resource\?(CWUDNSAI|SWUDNSAI))/;
-const GATE_URL_PATTERN =
+const INTERSTITIAL_URL_PATTERN =
   /^https?:\/\/(consent\.|[^?#]*\/(log-?in|sign[-_]?in|servicelogin|authwall|sorry)(\.\w+)?([/?#]|$))/i;
 
 export function isInterstitialResponse({ headers, url }: PageResponse, linkUrl: string): boolean {
   if (headers['cf-mitigated'] || headers['x-amzn-waf-action']) return true;
-  return GATE_URL_PATTERN.test(url) && !GATE_URL_PATTERN.test(linkUrl);
+  return INTERSTITIAL_URL_PATTERN.test(url) && !INTERSTITIAL_URL_PATTERN.test(linkUrl);
 }
 
 export function isInterstitialDocument(title: string, html: string): boolean {
