@@ -298,3 +298,19 @@ describe('fallback request', () => {
     expect(getBodies().map((body) => 'response_format' in body)).toEqual([true, false, true]);
   });
 });
+
+test.each([
+  ['custom', { choices: [{ message: { content: '{"tags":[]}' } }, { message: { content: null } }] }],
+  [
+    'gemini',
+    {
+      candidates: [
+        { finishReason: 'STOP', content: { parts: [{ text: '{"tags":[]}' }] } },
+        { finishReason: 'SAFETY' },
+      ],
+    },
+  ],
+])('%s reads only the first of several answers', async (provider, body) => {
+  const { suggestTags } = createHarness(provider, { responses: [Response.json(body)] });
+  expect(await suggestTags()).toEqual({ outcome: 'suggestions', suggestions: [] });
+});

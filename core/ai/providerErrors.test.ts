@@ -37,7 +37,15 @@ test.each([
 });
 
 test('reads an error inside the first choice', () => {
-  expect(readProviderError(200, { choices: [{ error: { code: 429 } }] }).httpStatus).toBe(429);
+  expect(readProviderError(200, { choices: [{ error: { code: 429 } }, {}] }).httpStatus).toBe(429);
+});
+
+test.each([
+  ['custom', 404, { object: 'error', message: 'The model does not exist' }, 'modelNotFound'],
+  ['custom', 400, { object: 'error', message: 'Invalid model: other' }, 'modelNotFound'],
+  ['custom', 400, [{ error: { details: [{ reason: 'API_KEY_INVALID' }] } }], 'invalidKey'],
+])('%s status %i with body %j is %s', (provider, status, body, failureName) => {
+  expect(classifyProviderError(provider, readProviderError(status, body))).toBe(AI_FAILURES[failureName]);
 });
 
 test.each([undefined, {}, { error: null }, { error: '' }, { choices: [{ error: null }] }])(

@@ -28,7 +28,12 @@ const envelopeSchema = z.object({
     errorSchema,
   ),
 });
-const choicesSchema = z.object({ choices: z.array(envelopeSchema) });
+const envelopeListSchema = z.tuple([envelopeSchema], z.unknown()).transform(([envelope]) => envelope);
+const errorBodySchema = z.union([
+  envelopeSchema,
+  envelopeListSchema,
+  z.object({ choices: envelopeListSchema }).transform(({ choices }) => choices),
+]);
 
 interface ProviderError {
   httpStatus: number;
@@ -38,9 +43,10 @@ interface ProviderError {
 
 /** Null for a success. A gateway can report an error inside a 200 response. */
 export function readProviderError(httpStatus: number, body: unknown): ProviderError | null {
-  const error = (envelopeSchema.safeParse(body).data ?? choicesSchema.safeParse(body).data?.choices[0])
-    ?.error;
-  if (httpStatus < 200 || httpStatus > 299) return { httpStatus, error };
+  const error = errorBodySchema.safeParse(body).data?.error;
+  // Some OpenAI-compatible servers send the error's fields without an envelope.
+  if (httpStatus < 200 || httpStatus > 299)
+    return { httpStatus, error: error ?? errorSchema.safeParse(body).data };
   if (!error) return null;
   const code = Number(error.code);
   return { httpStatus: code >= 400 && code <= 599 ? code : 500, error };
@@ -48,8 +54,9 @@ export function readProviderError(httpStatus: number, body: unknown): ProviderEr
 
 function classifyBadRequest(provider: EnabledProvider, { error }: ProviderError): AiFailure {
   const message = error?.message ?? '';
+  // Gemini can also be reached through a custom base URL.
+  if (error?.details.some(({ reason }) => reason === 'API_KEY_INVALID')) return AI_FAILURES.invalidKey;
   if (provider === 'gemini') {
-    if (error?.details.some(({ reason }) => reason === 'API_KEY_INVALID')) return AI_FAILURES.invalidKey;
     if (error?.status === 'FAILED_PRECONDITION') return AI_FAILURES.regionUnsupported;
   } else if (provider === 'anthropic') {
     if (/anthropic-workspace-id/i.test(message)) return AI_FAILURES.workspaceRequired;

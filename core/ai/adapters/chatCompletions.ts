@@ -4,14 +4,11 @@ import type { AiConnection } from '../providers';
 import type { ProviderAdapter, ProviderRequest, RequestContent } from './providerAdapter';
 import { textBlocksSchema } from './textBlocks';
 
-const responseSchema = z.object({
-  choices: z.array(
-    z.object({
-      message: z.object({ content: z.union([z.string(), textBlocksSchema]), refusal: z.string().nullish() }),
-      finish_reason: z.string().nullish(),
-    }),
-  ),
+const choiceSchema = z.object({
+  message: z.object({ content: z.union([z.string(), textBlocksSchema]), refusal: z.string().nullish() }),
+  finish_reason: z.string().nullish(),
 });
+const responseSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
 function readAnswerText(body: unknown): string | undefined {
   const choice = responseSchema.safeParse(body).data?.choices[0];

@@ -5,11 +5,13 @@ import type { ProviderAdapter } from './providerAdapter';
 const MODELS_URL = 'https://generativelanguage.googleapis.com/v1/models';
 
 const partSchema = z.object({ text: z.string().optional(), thought: z.boolean().optional() });
+const candidateSchema = z.object({
+  finishReason: z.literal('STOP'),
+  content: z.object({ parts: z.array(partSchema) }),
+});
 const responseSchema = z.object({
   promptFeedback: z.object({ blockReason: z.null().optional() }).optional(),
-  candidates: z.array(
-    z.object({ finishReason: z.literal('STOP'), content: z.object({ parts: z.array(partSchema) }) }),
-  ),
+  candidates: z.tuple([candidateSchema], z.unknown()),
 });
 
 export const geminiAdapter: ProviderAdapter = {
