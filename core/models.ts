@@ -189,6 +189,8 @@ export interface Share {
   files?: SharedFile[];
   /** Entries that the receiver could not read; null where the sender gave no name. */
   unreadableNames?: (string | null)[];
+  /** Entries that the receiver had no space to copy. */
+  diskFullNames?: (string | null)[];
 }
 
 export function hasStoredFile(kind: ItemKind): boolean {

@@ -317,7 +317,12 @@ if (isAndroid) {
 
     test('a browser sends a URL with the page title', async () => {
       const payload = { text: 'https://example.com/a', subject: 'Example', sourceApp: 'Chrome' };
-      expect(await receiveShare(payload)).toEqual({ ...payload, files: [], unreadableNames: [] });
+      expect(await receiveShare(payload)).toEqual({
+        ...payload,
+        files: [],
+        unreadableNames: [],
+        diskFullNames: [],
+      });
       expect(expoModules.ExpoShareIntentModule.readShare).toHaveBeenCalledWith(expect.any(String), 500);
     });
 
@@ -338,6 +343,29 @@ if (isAndroid) {
         ],
         unreadableNames: ['Offline.pdf', null],
       });
+    });
+
+    test('a copy that fills the disk is reported as that, and the other entries are saved', async () => {
+      const share = await receiveShare({
+        text: 'Holiday',
+        files: [
+          {
+            ...createFile(null, 'Film.mp4'),
+            copyError: 'java.io.IOException: write failed: ENOSPC (No space left on device)',
+          },
+          {
+            ...createFile(null, 'Gone.pdf'),
+            copyError: 'java.io.FileNotFoundException: No content provider',
+          },
+        ],
+      });
+      const context = await openCore(services);
+      const { items, failures } = await captureShare(context, share).finally(() => context.database.close());
+      expect(items).toMatchObject([{ title: 'Holiday' }]);
+      expect(failures).toEqual([
+        { name: 'Gone.pdf', reason: 'unreadable' },
+        { name: 'Film.mp4', reason: 'disk_full' },
+      ]);
     });
 
     test('delivers each share once, on arrival, while an earlier one is still being copied', async () => {

@@ -1,6 +1,7 @@
 // Receives shares: through the patched expo-share-intent on Android, and the extension's inbox on iOS.
 import { Directory, Paths } from 'expo-file-system';
 import { ShareIntentModule } from 'expo-share-intent';
+import { isDiskFullError } from '../core/errors';
 import { LIMITS, type Share } from '../core/models';
 import type { ShareTargetService } from '../core/services';
 import { DeviceSupport } from '../modules/device-support';
@@ -11,16 +12,26 @@ interface SharePayload {
   text: string;
   subject?: string | null;
   sourceApp?: string | null;
-  files: { fileUri?: string | null; fileName?: string | null; mimeType?: string | null }[];
+  files: {
+    fileUri?: string | null;
+    fileName?: string | null;
+    mimeType?: string | null;
+    copyError?: string | null;
+  }[];
 }
 
 function convertSharePayload({ files, ...fields }: SharePayload): Share {
+  const listFailedNames = (isDiskFull: boolean): (string | null)[] =>
+    files
+      .filter(({ fileUri, copyError }) => !fileUri && isDiskFullError(copyError) === isDiskFull)
+      .map(({ fileName = null }) => fileName);
   return {
     ...fields,
     files: files.flatMap(({ fileUri, fileName = null, mimeType = null }) =>
       fileUri ? { uri: fileUri, name: fileName, mimeType, isTemporary: true } : [],
     ),
-    unreadableNames: files.filter(({ fileUri }) => !fileUri).map(({ fileName = null }) => fileName),
+    unreadableNames: listFailedNames(false),
+    diskFullNames: listFailedNames(true),
   };
 }
 

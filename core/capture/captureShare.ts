@@ -50,10 +50,10 @@ async function saveShare(
 ): Promise<CaptureResult> {
   const { files, createUuid } = context.services;
   const sharedFiles = (share.files ?? []).map((file) => ({ file, id: createUuid() }));
-  const failures = (share.unreadableNames ?? []).map((name): CaptureFailure => ({
-    name,
-    reason: 'unreadable',
-  }));
+  const failures = [
+    ...(share.unreadableNames ?? []).map((name): CaptureFailure => ({ name, reason: 'unreadable' })),
+    ...(share.diskFullNames ?? []).map((name): CaptureFailure => ({ name, reason: 'disk_full' })),
+  ];
   const fileCount = sharedFiles.length + failures.length;
   let subject = sanitizeText(share.subject ?? '').trim();
   let text = sanitizeText(share.text ?? '');
