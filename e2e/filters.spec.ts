@@ -67,3 +67,14 @@ test('at least nine rows fit the screen', async ({ app, page }) => {
   await seedLibrary(app, Object.fromEntries(createNames('Item ', 12).map((title) => [title, ['tag']])));
   await expect(getEntryRows(page).nth(8)).toBeInViewport({ ratio: 1 });
 });
+
+test('deleting a filtered selection warns that whole bundles go', async ({ app, page }) => {
+  await app.seedItems([
+    { text: 'https://example.com/a\nhttps://example.com/b', tags: ['junk'], status: 'library' },
+  ]);
+  await getButton(page, 'Filter by junk, 2 items').tap();
+  for (const name of ['Select', 'Select all', 'Delete']) await getButton(page, name).tap();
+  await expect(page.getByRole('dialog')).toContainText(
+    'everything in 1 bundle, also the items that don’t match your filters',
+  );
+});

@@ -12,7 +12,6 @@ interface AutosavedText {
   value: string;
   errorMessage: string | null;
   onChangeText(text: string): void;
-  onFocus(): void;
   onBlur(): void;
 }
 
@@ -31,13 +30,13 @@ export function useAutosavedText({
   saveText,
 }: AutosaveOptions): AutosavedText {
   const [draft, setDraft] = useState({ text: storedText, storedText });
-  const [isFocused, setIsFocused] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const unsavedText = useRef<string | null>(null);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   // A change from elsewhere, such as a fetched page title, shows unless the user is editing.
-  if (draft.storedText !== storedText && !isFocused) setDraft({ text: storedText, storedText });
+  if (draft.storedText !== storedText && !isEditing) setDraft({ text: storedText, storedText });
 
   function flushDraft(): void {
     clearTimeout(timer.current);
@@ -61,15 +60,15 @@ export function useAutosavedText({
       setErrorMessage(
         text === editedText ? null : `That’s the limit: ${formatNumber(maxLength)} characters.`,
       );
+      setIsEditing(true);
       setDraft({ text, storedText });
       unsavedText.current = text;
       clearTimeout(timer.current);
       timer.current = setTimeout(flushDraft, SAVE_DELAY_MS);
     },
-    onFocus: () => setIsFocused(true),
     onBlur() {
       flushDraft();
-      setIsFocused(false);
+      setIsEditing(false);
       setDraft({ text: isRequired && draft.text.trim() === '' ? storedText : draft.text, storedText });
     },
   };

@@ -20,8 +20,8 @@ import type { UndoableChange } from './useUndo';
 
 export interface ItemActions {
   moveToLibrary(itemIds: readonly string[]): Promise<UndoableChange>;
-  /** Asks first, and returns whether the user agreed. */
-  confirmDeletion(itemIds: readonly string[], title?: string): Promise<boolean>;
+  /** Asks first, and returns whether the user agreed. `warning` is a further sentence for the question. */
+  confirmDeletion(itemIds: readonly string[], title?: string, warning?: string): Promise<boolean>;
   confirmMerge(duplicateItemIds: readonly string[]): Promise<void>;
   updateItem(itemId: string, changes: { title?: string; note?: string }): Promise<void>;
   renameBundle(bundleId: string, title: string): Promise<void>;
@@ -41,11 +41,11 @@ function createItemActions({ context, services }: Runtime): ItemActions {
       services.hardware.playHaptic('success');
       return { message: `Moved ${formatCount(movedItemCount, 'item')} to library`, undoSteps };
     },
-    async confirmDeletion(itemIds, title) {
+    async confirmDeletion(itemIds, title, warning) {
       const countText = formatCount(itemIds.length, 'item');
       const isConfirmed = await requestConfirmation({
         title: itemIds.length === 1 ? 'Delete this item?' : `Delete ${countText}?`,
-        message: `${title === undefined ? countText : `“${title}”`} will be removed from Tagnook. This can’t be undone.`,
+        message: `${title === undefined ? countText : `“${title}”`} will be removed from Tagnook. ${warning ? `${warning} ` : ''}This can’t be undone.`,
         confirmLabel: 'Delete',
         isDestructive: true,
       });

@@ -1,17 +1,20 @@
-// Runs a callback at the last moment at which typed text can still be saved.
+// Runs a callback at the last moments at which typed text can still be saved.
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
+export function useUnmountEffect(onUnmount: () => void): void {
+  const handleUnmount = useEffectEvent(onUnmount);
+  useEffect(() => () => handleUnmount(), []);
+}
+
 /** Calls `onLeave` on unmount, and when the app goes to the background, where the system may end it. */
 export function useLeaveEffect(onLeave: () => void): void {
-  const handleLeave = useEffectEvent(onLeave);
+  useUnmountEffect(onLeave);
+  const handleBackground = useEffectEvent(onLeave);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') handleLeave();
+      if (state === 'background') handleBackground();
     });
-    return () => {
-      subscription.remove();
-      handleLeave();
-    };
+    return () => subscription.remove();
   }, []);
 }

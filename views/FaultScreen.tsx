@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
+import { Notice } from '../components/Notice';
 import { Column } from '../components/Stack';
 import { Text } from '../components/Text';
 import { isDiskFullError, NewerDatabaseError, UserFacingError } from '../core/errors';
+import { useCaptures } from '../hooks/useCaptures';
 import { describeError } from '../utils/describeError';
 
 interface FaultScreenProps {
@@ -46,9 +48,17 @@ function describeFault({ stage, error }: FaultScreenProps): {
 
 export function FaultScreen(props: FaultScreenProps): ReactElement {
   const { title, message, detail } = describeFault(props);
+  const hasUnsavedShare = useCaptures(({ sessions }) => props.stage === 'startup' && sessions.length > 0);
   return (
     <Column flex={1} paddingTop={useSafeAreaInsets().top} backgroundColor="$surface">
       <EmptyState icon="alert" title={title} message={message}>
+        {hasUnsavedShare && (
+          <Notice
+            icon="alert-circle-outline"
+            tone="destructive"
+            message="What you just shared was not saved."
+          />
+        )}
         <Button label="Try again" tone="prominent" onPress={props.onRetry} />
         {detail !== undefined && (
           <Text variant="meta" textAlign="center" numberOfLines={4} marginTop={8} userSelect="text">

@@ -4,6 +4,7 @@ import { FLEX_FILL } from '../../constants/layout';
 import type { UndoStep } from '../../core/undo/undoSteps';
 import { usePinnedOrder } from '../../hooks/usePinnedOrder';
 import { useTagEditor } from '../../hooks/useTagEditor';
+import { showToast } from '../../hooks/useToast';
 import { formatCount } from '../../utils/formatCount';
 import { Button } from '../Button';
 import { Sheet, SHEET_PADDING, SheetFooter } from '../Sheet';
@@ -38,20 +39,28 @@ export function BatchTagSheet({ itemIds, onClose, onMove }: BatchTagSheetProps):
   const { tags, toggleTag } = usePinnedOrder(editor, rankedTags, PINNED_ROW_COUNT);
   const closeSheet = (): void => onClose(undoSteps.current);
 
+  async function submitAndClose(): Promise<void> {
+    const message = await editor.submitText();
+    closeSheet();
+    if (message !== null) showToast(message);
+  }
+
+  /** A refusal keeps the sheet open, with its message. */
   async function submitAndRun(callback: () => unknown): Promise<void> {
     if ((await editor.submitText()) === null) await callback();
   }
 
   return (
-    <Sheet
-      title={`Tag ${formatCount(itemIds.length, 'item')}`}
-      hasList
-      onClose={() => submitAndRun(closeSheet)}
-    >
+    <Sheet title={`Tag ${formatCount(itemIds.length, 'item')}`} hasList onClose={submitAndClose}>
       <Column gap={8} paddingHorizontal={SHEET_PADDING} paddingBottom={8}>
-        <TagInput editor={editor} />
+        <TagInput editor={editor} maxLineCount={1} />
         {editor.newTagName !== null && (
-          <Button label={`Create “${editor.newTagName}”`} icon="add" onPress={editor.submitText} />
+          <Button
+            label={`Create “${editor.newTagName}”`}
+            icon="add"
+            tone={tags.length > 0 ? 'plain' : 'neutral'}
+            onPress={editor.submitText}
+          />
         )}
       </Column>
       <TagList

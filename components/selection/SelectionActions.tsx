@@ -5,6 +5,7 @@ import type { UndoStep } from '../../core/undo/undoSteps';
 import { useItemActions } from '../../hooks/useItemActions';
 import { endSelection, useSelection } from '../../hooks/useSelection';
 import { useUndo } from '../../hooks/useUndo';
+import { countFilters, useWorkspaceFilter } from '../../hooks/useWorkspaceFilter';
 import { formatCount } from '../../utils/formatCount';
 import { Button, IconButton } from '../Button';
 import { BottomBar } from '../Screen';
@@ -24,7 +25,10 @@ export function SelectionActions({ isQueue }: { isQueue?: boolean }): ReactEleme
   }
 
   async function deleteSelection(): Promise<void> {
-    if (await confirmDeletion(itemIds)) endSelection();
+    const bundleCount = [...(itemIdsByEntryId?.values() ?? [])].filter((ids) => ids.length > 1).length;
+    const isFiltered = !isQueue && countFilters(useWorkspaceFilter.getState()) > 0;
+    const warning = `That includes everything in ${formatCount(bundleCount, 'bundle')}${isFiltered ? ', also the items that don’t match your filters' : ''}.`;
+    if (await confirmDeletion(itemIds, undefined, bundleCount > 0 ? warning : undefined)) endSelection();
   }
 
   function closeTagSheet(undoSteps: readonly UndoStep[]): void {

@@ -2,7 +2,7 @@
 import type { ReactElement } from 'react';
 import { CONTROL_HEIGHT } from '../../constants/layout';
 import type { TagCompletion } from '../../core/tags/tagCompletions';
-import { useLeaveEffect } from '../../hooks/useLeaveEffect';
+import { useUnmountEffect } from '../../hooks/useLeaveEffect';
 import { usePinnedOrder } from '../../hooks/usePinnedOrder';
 import { showToast } from '../../hooks/useToast';
 import { Column, Row } from '../Stack';
@@ -37,7 +37,7 @@ function CompletionChip({
 
 export function TagEditor({ lineCount = 1, hasFixedHeight, ...inputProps }: TagEditorProps): ReactElement {
   const { editor } = inputProps;
-  useLeaveEffect(() => void editor.submitText().then((message) => message && showToast(message)));
+  useUnmountEffect(() => void editor.submitText().then((message) => message && showToast(message)));
   const { tags, toggleTag } = usePinnedOrder(
     editor,
     editor.matchingTags.filter(({ coverage }) => coverage !== 'all'),

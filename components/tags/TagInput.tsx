@@ -9,8 +9,6 @@ import { Column, Row } from '../Stack';
 import { FieldError, Input } from '../TextField';
 import { Chip, CHIP_GAP } from './Chip';
 
-/** Outside a detail screen, many chosen tags scroll inside the field instead of pushing its buttons away. */
-const COMPACT_MAX_HEIGHT = CONTROL_HEIGHT * 2.5;
 const CONTENT_STYLE: ViewStyle = {
   flexDirection: 'row',
   flexWrap: 'wrap',
@@ -23,9 +21,11 @@ export interface TagInputProps {
   /** What a tap on a chosen tag does. Without it, the tap removes the tag. */
   onTagPress?: (tag: Tag) => void;
   onFocus?: () => void;
+  /** Further lines of chosen tags scroll inside the field instead of moving what is around it. */
+  maxLineCount?: number;
 }
 
-export function TagInput({ editor, onTagPress, onFocus }: TagInputProps): ReactElement {
+export function TagInput({ editor, onTagPress, onFocus, maxLineCount = 2.5 }: TagInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   return (
@@ -40,7 +40,7 @@ export function TagInput({ editor, onTagPress, onFocus }: TagInputProps): ReactE
           ref={scrollRef}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: onTagPress ? undefined : COMPACT_MAX_HEIGHT }}
+          style={{ maxHeight: maxLineCount * CONTROL_HEIGHT }}
           contentContainerStyle={CONTENT_STYLE}
           onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         >

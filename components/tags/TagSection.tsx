@@ -1,7 +1,7 @@
 // The tag editor of a detail screen. A tap on a tag shows everything that has it.
 import type { ReactElement } from 'react';
 import { SCREEN_PADDING } from '../../constants/layout';
-import type { Tag, TagSuggestion } from '../../core/models';
+import { LIMITS, type Tag, type TagSuggestion } from '../../core/models';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useTagEditor } from '../../hooks/useTagEditor';
 import { useUndo } from '../../hooks/useUndo';
@@ -30,7 +30,7 @@ export function TagSection({ title, itemIds, suggestions }: TagSectionProps): Re
   return (
     <Section title={title}>
       <Column padding={SCREEN_PADDING} paddingBottom={4}>
-        <TagEditor editor={editor} onTagPress={showTaggedItems} />
+        <TagEditor editor={editor} maxLineCount={LIMITS.tagsPerItem + 1} onTagPress={showTaggedItems} />
         <SuggestionChips itemIds={itemIds} suggestions={suggestions} onChange={offerUndo} />
       </Column>
     </Section>

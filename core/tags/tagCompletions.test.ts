@@ -61,3 +61,9 @@ test('reports whether all, some or none of the items have each tag, and omits pe
     none: 'none',
   });
 });
+
+test('a file without a source app is offered the tags of its kind before more recent ones', async () => {
+  await captureTagged({ files: [core.createSharedFile('first.csv', 'a')] }, 'accounts');
+  await captureTagged({ text: '-' }, 'recent');
+  expect(await listNames((await core.captureFile('second.csv', 'b')).id)).toEqual(['accounts', 'recent']);
+});

@@ -2,7 +2,7 @@
 import type { CoreContext } from '../context';
 import type { SqlParameter, SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
-import type { Tag } from '../models';
+import { hasStoredFile, type ItemKind, type Tag } from '../models';
 import { getQueryTerms } from '../text/terms';
 import { parseWebUrl } from '../text/urls';
 import { TAG_COLUMNS_SQL } from './tagRows';
@@ -13,10 +13,10 @@ export interface TagCompletion extends Tag {
 }
 
 /**
- * The first three weights multiply the fraction of related items that have the tag. A source that was used with
+ * All weights but `text` multiply the fraction of related items that have the tag. A source that was used with
  * many tags, such as a photo gallery, therefore counts for less than a word in the text. Recency breaks ties.
  */
-const SIGNAL_WEIGHTS = { chosenTag: 8, domain: 5, sourceApp: 3, text: 2 };
+const SIGNAL_WEIGHTS = { chosenTag: 8, domain: 5, sourceApp: 3, text: 2, kind: 1 };
 const SAMPLE_ITEM_COUNT = 10;
 const SAMPLE_TERMS_LENGTH = 20_000;
 const RELATED_ITEM_COUNT = 200;
@@ -25,6 +25,7 @@ type TagRow = Tag & { rowId: number; itemCount: number };
 
 interface SampleItem {
   terms: string;
+  kind: ItemKind;
   uri: string;
   sourceApp: string | null;
 }
@@ -61,6 +62,14 @@ function listRelatedItemSets(chosenTags: readonly TagRow[], samples: readonly Sa
       SIGNAL_WEIGHTS.sourceApp,
       'SELECT id FROM item WHERE source_app = ?1 ORDER BY 1 DESC',
       samples.flatMap(({ sourceApp }) => sourceApp ?? []),
+    ),
+    // iOS and the pickers name no source app, so the newest tagged files of the same kind stand for it.
+    ...createSets(
+      SIGNAL_WEIGHTS.kind,
+      'SELECT rowid AS id FROM tag_fts WHERE tag_fts MATCH ?1 ORDER BY 1 DESC',
+      samples.flatMap(({ kind, sourceApp }) =>
+        sourceApp === null && hasStoredFile(kind) ? `${kind} NOT untagged` : [],
+      ),
     ),
   ];
 }
@@ -116,7 +125,7 @@ export function listTagCompletions(
     if (tags.length === 0) return [];
     const samples = await sql.queryRows<SampleItem>(
       `SELECT lower(concat_ws(' ', item_header.terms, substr(item_text.terms, 1, ${SAMPLE_TERMS_LENGTH}))) AS terms,
-         uri, source_app AS sourceApp
+         kind, uri, source_app AS sourceApp
        FROM item JOIN item_header ON item_header.item_id = id LEFT JOIN item_text ON item_text.item_id = id
        WHERE id IN (SELECT value FROM json_each(?))`,
       itemRowIds.slice(0, SAMPLE_ITEM_COUNT),

@@ -7,16 +7,30 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Screen, StackHeader } from '../../components/Screen';
 import type { EntryReference } from '../../core/models';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useQueueReferences } from '../../hooks/useEntries';
+import { useEntry, useQueueReferences } from '../../hooks/useEntries';
 import { useItemActions } from '../../hooks/useItemActions';
 import { useReviewSession } from '../../hooks/useReviewSession';
 import { hideToast } from '../../hooks/useToast';
+import { describeEntry } from '../../utils/describeEntry';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 import { ReviewEntry } from './ReviewEntry';
 
+function DeleteButton({ reference: { id, itemIds } }: { reference: EntryReference }): ReactElement {
+  const { data: entry } = useEntry(id);
+  const { confirmDeletion } = useItemActions();
+  const title = entry ? describeEntry(entry).title : undefined;
+  return (
+    <IconButton
+      label="Delete"
+      icon="trash-outline"
+      tone="destructive"
+      onPress={() => confirmDeletion(itemIds, title)}
+    />
+  );
+}
+
 function ReviewSteps({ queue }: { queue: readonly EntryReference[] }): ReactElement {
   const navigation = useAppNavigation();
-  const { confirmDeletion } = useItemActions();
   const session = useReviewSession(queue);
   const { currentEntry, doneCount, totalCount } = session;
   return (
@@ -31,14 +45,7 @@ function ReviewSteps({ queue }: { queue: readonly EntryReference[] }): ReactElem
           disabled={!session.canUndo}
           onPress={session.undoLastStep}
         />
-        {currentEntry && (
-          <IconButton
-            label="Delete"
-            icon="trash-outline"
-            tone="destructive"
-            onPress={() => confirmDeletion(currentEntry.itemIds)}
-          />
-        )}
+        {currentEntry && <DeleteButton reference={currentEntry} />}
       </StackHeader>
       <ProgressBar label="Review progress" fraction={totalCount === 0 ? 1 : doneCount / totalCount} />
       {currentEntry ? (
