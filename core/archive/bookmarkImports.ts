@@ -3,9 +3,8 @@ import type { CoreContext } from '../context';
 import { LIMITS, type SharedFile } from '../models';
 import { createEntrySource, CorruptSourceError, writeTemporaryFile } from './chunkSources';
 import type { InputFile } from './inspectFile';
-import { createRefusal } from './openArchive';
-import { RECORD_PROGRESS_FACTOR } from './restoreArchives';
-import type { Transfer } from './transfer';
+import { createRefusal } from './refusals';
+import { RECORD_PROGRESS_FACTOR, type Transfer } from './transfer';
 
 // No other CSV is taken from a zip: the one in a browser's data export holds passwords.
 const POCKET_ENTRY_PATTERN = /(^|\/)part_\d{6}\.csv$/;

@@ -7,7 +7,7 @@ import type { RangeReader } from '../services';
 import { type BookmarkSummary, createBookmarkImport } from './bookmarkImports';
 import { SourceReadError } from './chunkSources';
 import { inspectFile } from './inspectFile';
-import { createRefusal } from './openArchive';
+import { createRefusal } from './refusals';
 import {
   findOmittedPartNumbers,
   restoreArchives,

@@ -9,9 +9,9 @@ import { insertItems, type NewItem } from '../items/insertItems';
 import type { PreparedItemText } from '../items/itemText';
 import { enqueueJobs, getRequiredJobTypes } from '../jobs/jobQueue';
 import { hasStoredFile, type ItemStatus } from '../models';
-import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
+import { scheduleIndexCompaction } from '../search/searchIndex';
 import type { ItemRecord, TagRecord } from './archiveFormat';
-import { restoreItemTags } from './restoreTags';
+import { tagNewItems } from './restoreTags';
 
 export interface PreparedRecord extends Omit<ItemRecord, 'text'> {
   text: PreparedItemText | null;
@@ -73,15 +73,11 @@ export async function insertRecords(
       reviewedAt: status === record.status ? record.reviewedAt : movedAt,
     };
   });
+  await tagNewItems(context, sql, items, tagsByName);
   await insertItems(sql, items);
   await refreshBundles(
     sql,
     [...bundlesById.values()].map(({ rowId }) => rowId),
-  );
-  await restoreItemTags(context, sql, items, tagsByName);
-  await indexItemTags(
-    sql,
-    items.flatMap(({ rowId, tags }) => (tags.length > 0 ? rowId : [])),
   );
   // A tag that was renamed after the export can have taken a suggested name.
   await sql.runStatement(

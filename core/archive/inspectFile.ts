@@ -2,7 +2,8 @@
 import type { SharedFile } from '../models';
 import type { RangeReader } from '../services';
 import { openZip, type ZipArchive, ZipError } from '../zip/zipReader';
-import { type Archive, createRefusal, openArchive } from './openArchive';
+import { type Archive, openArchive } from './openArchive';
+import { createRefusal } from './refusals';
 
 // A local file header, or the end record of a zip without entries.
 const ZIP_SIGNATURES = ['PK\x03\x04', 'PK\x05\x06'];

@@ -2,7 +2,6 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import type { ZodType } from 'zod';
-import { UserFacingError } from '../errors';
 import type { ZipArchive, ZipEntry } from '../zip/zipReader';
 import {
   ARCHIVE_VERSION,
@@ -15,22 +14,11 @@ import {
   manifestSchema,
 } from './archiveFormat';
 import { createEntrySource, CorruptSourceError } from './chunkSources';
+import { createRefusal } from './refusals';
 import { BATCH_BYTES, BATCH_ITEM_COUNT, type Transfer } from './transfer';
 
 const MAX_JSON_BYTES = 64 * 1024 * 1024;
 const LINE_FEED = 0x0a;
-
-const REFUSAL_CAUSES = {
-  damaged: 'is incomplete or damaged. Copy or download it again.',
-  encrypted: 'is protected by a password. Pick the zip that Tagnook made.',
-  foreign: 'isn’t a Tagnook export. If it holds a bookmark file, unzip it and pick that file.',
-  newer: 'was made by a newer version of Tagnook. Update the app, then try again.',
-  unavailable: 'couldn’t be opened. Pick it again.',
-};
-
-export function createRefusal(fileName: string | null, cause: keyof typeof REFUSAL_CAUSES): UserFacingError {
-  return new UserFacingError(`${fileName === null ? 'This file' : `“${fileName}”`} ${REFUSAL_CAUSES[cause]}`);
-}
 
 export interface Archive {
   fileName: string | null;
@@ -42,7 +30,7 @@ export interface Archive {
 }
 
 /** Undefined for invalid UTF-8, invalid JSON or a value that does not match `schema`. */
-function parseJson<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | undefined {
+function parseJsonBytes<Value>(bytes: Uint8Array, schema: ZodType<Value>): Value | undefined {
   try {
     return schema.parse(JSON.parse(utf8toString(bytes)));
   } catch {
@@ -62,10 +50,10 @@ export async function openArchive(zip: ZipArchive, fileName: string | null): Pro
   const findEntry = (name: string) => entries.get(`${rootDirectory}${name}`.normalize('NFC'));
 
   const manifestBytes = await zip.readBytes(manifestEntry);
-  const header = parseJson(manifestBytes, archiveHeaderSchema);
+  const header = parseJsonBytes(manifestBytes, archiveHeaderSchema);
   if (!header) return null;
   if (header.version > ARCHIVE_VERSION) throw createRefusal(fileName, 'newer');
-  const manifest = parseJson(manifestBytes, manifestSchema);
+  const manifest = parseJsonBytes(manifestBytes, manifestSchema);
   const itemsEntry = findEntry(ITEMS_ENTRY_NAME);
   if (!manifest || !itemsEntry) throw createRefusal(fileName, 'damaged');
   return { fileName, zip, manifest, itemsEntry, findEntry };
@@ -89,7 +77,7 @@ export async function readRecordBatches(
 
   function parseLine(): void {
     if (lineChunks.length === 0) return;
-    const record = parseJson(concatBytes(...lineChunks.splice(0)), itemRecordSchema);
+    const record = parseJsonBytes(concatBytes(...lineChunks.splice(0)), itemRecordSchema);
     if (!record) throw createRefusal(fileName, 'damaged');
     records.push(record);
   }

@@ -37,7 +37,7 @@ export interface PlannedPart {
   sizeBytes: number;
 }
 
-export interface ExportPlan {
+interface ExportPlan {
   parts: PlannedPart[];
   /** An upper estimate, external files included. */
   sizeBytes: number;

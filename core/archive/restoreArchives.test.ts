@@ -83,11 +83,11 @@ describe('merging', () => {
 
   test('takes an item from the later of two exports', async () => {
     const [id] = await source.captureTexts('Earlier title');
-    const earlier = await exportLibrary(source);
+    const earlierExport = await exportLibrary(source);
     await updateItem(source.context, id, { title: 'Later title' });
     const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 60_000);
-    const later = await exportLibrary(source).finally(() => clock.mockRestore());
-    await importFiles(target.context, [earlier.archive, later.archive]);
+    const laterExport = await exportLibrary(source).finally(() => clock.mockRestore());
+    await importFiles(target.context, [earlierExport.archive, laterExport.archive]);
     expect(await target.listTitles()).toEqual(['Later title']);
   });
 

@@ -13,12 +13,10 @@ import {
 } from './restoreBatch';
 import { findFileCandidates } from './restoreFiles';
 import { restoreTags } from './restoreTags';
-import { BATCH_ITEM_COUNT, type Transfer } from './transfer';
+import { BATCH_ITEM_COUNT, RECORD_PROGRESS_FACTOR, type Transfer } from './transfer';
 
 /** A record's rows and index take about this many times the bytes of its line. */
 const RECORD_STORAGE_FACTOR = 3;
-/** Indexing one byte of a record takes about as long as copying this many bytes of a file. */
-export const RECORD_PROGRESS_FACTOR = 30;
 
 export interface RestoreSources {
   archives: Archive[];
@@ -114,7 +112,8 @@ export function findOmittedPartNumbers(archives: readonly Archive[]): number[] {
   const manifests = archives.map(({ manifest }) => manifest);
   const omittedNumbers = manifests.flatMap(({ exportedAt, partCount }) =>
     Array.from({ length: partCount }, (_, index) => index + 1).filter(
-      (number) => !manifests.some((other) => other.exportedAt === exportedAt && other.partNumber === number),
+      (partNumber) =>
+        !manifests.some((other) => other.exportedAt === exportedAt && other.partNumber === partNumber),
     ),
   );
   return [...new Set(omittedNumbers)];

@@ -1,5 +1,5 @@
-// Maps the tags of an export to stored tags: by id, which survives a rename, then by name. A stored tag is
-// never changed.
+// Maps the tags of an export or a bookmark file to stored tags: by id, which survives a rename, then by name.
+// A stored tag is never changed.
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { findOrCreateTag, insertTag } from '../tags/tagRows';
@@ -11,7 +11,7 @@ async function createTag(
   name: string,
   tag?: TagRecord,
 ): Promise<number> {
-  // The manifest lacks a tag that was created while the export ran.
+  // A bookmark's tag has no record, nor has one that was created while the export ran.
   if (!tag) return (await findOrCreateTag(context, sql, name)).tagRowId;
   const rowId = await insertTag(sql, tag);
   await sql.runStatement('UPDATE tag SET used_at = ? WHERE id = ?', tag.usedAt, rowId);
@@ -37,15 +37,17 @@ export async function restoreTags(
   return rowIdsByName;
 }
 
-/** For new items. Call `indexItemTags` afterwards. */
-export async function restoreItemTags(
+/** Call before `insertItems`, which indexes the tags. A new item has room for every tag. */
+export async function tagNewItems(
   context: CoreContext,
   sql: SqlSession,
   items: readonly { rowId: number; tags: ItemRecord['tags'] }[],
-  tagsByName: ReadonlyMap<string, TagRecord>,
+  tagsByName: ReadonlyMap<string, TagRecord> = new Map(),
 ): Promise<void> {
   const names = items.flatMap(({ tags }) => tags.map(({ name }) => name));
   const tagRowIdsByName = await restoreTags(context, sql, names, tagsByName);
+  // SQLite checks the references at COMMIT, and then resets this pragma.
+  await sql.runStatement('PRAGMA defer_foreign_keys = ON');
   await sql.runStatement(
     'INSERT OR IGNORE INTO item_tag (tag_id, item_id, origin) SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)',
     items.flatMap(({ rowId, tags }) =>

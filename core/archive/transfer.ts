@@ -5,7 +5,9 @@ import { createYieldPoint } from '../scheduling';
 
 /** A batch of records ends at either bound, which limits both memory and the time that the mutex is held. */
 export const BATCH_ITEM_COUNT = 250;
-export const BATCH_BYTES = 512 * 1024;
+export const BATCH_BYTES = 160 * 1024;
+/** Indexing one byte of a record takes about as long as copying this many bytes of a file. */
+export const RECORD_PROGRESS_FACTOR = 30;
 
 export interface TransferOptions {
   signal?: AbortSignal;

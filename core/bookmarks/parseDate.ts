@@ -1,6 +1,7 @@
 // Reads one date as exporters, spreadsheets and people spell it. Hermes's Date.parse accepts little beyond ISO 8601.
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
+import { groupByKey } from '../collections';
 import { convertSerialDate } from '../extraction/documents/serialDates';
 
 dayjs.extend(customParseFormat);
@@ -27,6 +28,8 @@ const UNAMBIGUOUS_FORMATS = [
     `YYYY ${month} D`,
   ]),
 ];
+// dayjs is slow for each format that it tries, so it gets only those with the text's shape.
+const FORMATS_BY_SHAPE = groupByKey(UNAMBIGUOUS_FORMATS, (format) => format.replace(/\b(DD?|M|YY)\b/g, '0'));
 const DAY_FIRST_FORMATS = ['D M YYYY', 'D M YY'];
 const MONTH_FIRST_FORMATS = ['M D YYYY', 'M D YY'];
 
@@ -70,6 +73,13 @@ function normalizeDay(text: string): string {
     .replace(/[a-z]/, (letter) => letter.toUpperCase());
 }
 
+/** "4 Sep 2021" has the shape "0 MMM YYYY". */
+function getDayShape(dayText: string): string {
+  return dayText
+    .replace(/[a-z]+/i, (monthName) => (monthName.length === 3 ? 'MMM' : 'MMMM'))
+    .replace(/\d+/g, (digits) => (digits.length === 4 ? 'YYYY' : '0'));
+}
+
 /** Milliseconds from midnight UTC, for a match of TIME_PATTERN. */
 function getTimeOfDay(match: RegExpExecArray): number {
   const [, hours, minutes, seconds = '0', meridiem, zoneName = '', sign, zoneHours, zoneMinutes = '0'] =
@@ -97,7 +107,9 @@ function parseCalendarDate(text: string): DateCandidates {
   if (/^\d\d? \d\d? \d+$/.test(dayText)) {
     return { dayFirst: parseFormats(DAY_FIRST_FORMATS), monthFirst: parseFormats(MONTH_FIRST_FORMATS) };
   }
-  return createUnambiguousDate(parseFormats(UNAMBIGUOUS_FORMATS));
+  return createUnambiguousDate(
+    parseFormats(FORMATS_BY_SHAPE.get(getDayShape(dayText)) ?? UNAMBIGUOUS_FORMATS),
+  );
 }
 
 function createUnambiguousDate(time: number): DateCandidates {

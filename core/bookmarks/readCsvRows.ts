@@ -9,7 +9,7 @@ interface CsvRow {
   offset: number;
 }
 
-const CHUNK_LENGTH = 65_536;
+const CHUNK_LENGTH = 8192;
 
 /** In `a, "b, c"`, a quote opens a cell only directly after the delimiter. The swap keeps every offset. */
 function moveSpacesIntoQuotes(text: string, delimiter: string): string {

@@ -1,4 +1,5 @@
 // Writes one batch of bookmarks: new URLs become library items, and saved ones gain the tags.
+import { tagNewItems } from '../archive/restoreTags';
 import { groupByKey } from '../collections';
 import type { CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
@@ -6,7 +7,6 @@ import { allocateBackdatedRowIds } from '../items/allocateRowIds';
 import { insertItems, type NewItem } from '../items/insertItems';
 import { scheduleIndexCompaction } from '../search/searchIndex';
 import { writeItemTags } from '../tags/tagItems';
-import { findOrCreateTag } from '../tags/tagRows';
 import { normalizeTitle } from '../text/limits';
 import { getCanonicalUrl } from '../text/urls';
 import type { Bookmark } from './normalizeBookmarks';
@@ -79,26 +79,6 @@ async function findSavedLinks(
   return new Map(rows.map(({ uri, rowId, names }) => [uri, { rowId, tagNames: names?.split(',') ?? [] }]));
 }
 
-/** Call before `insertItems`, which indexes the tags. A new item has no suggestions and room for every tag. */
-async function tagNewItems(
-  context: CoreContext,
-  sql: SqlSession,
-  items: readonly TagAssignment[],
-): Promise<void> {
-  const newNames = await sql.queryColumn<string>(
-    'SELECT value FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM tag WHERE name = value)',
-    [...new Set(items.flatMap(({ tagNames }) => tagNames))],
-  );
-  for (const name of newNames) await findOrCreateTag(context, sql, name);
-  // SQLite checks the references at COMMIT, and then resets this pragma.
-  await sql.runStatement('PRAGMA defer_foreign_keys = ON');
-  await sql.runStatement(
-    `INSERT INTO item_tag (tag_id, item_id, origin)
-     SELECT tag.id, value ->> 0, 'user' FROM json_each(?) CROSS JOIN tag ON name = value ->> 1`,
-    items.flatMap(({ rowId, tagNames }) => tagNames.map((name) => [rowId, name])),
-  );
-}
-
 /** Returns the number of items that had no room for a tag. */
 async function tagSavedItems(
   context: CoreContext,
@@ -137,7 +117,7 @@ export async function saveBookmarks(
   );
   const items = newBookmarks.map((bookmark, index) => ({
     ...createItem(context.services.createUuid(), rowIds[index] as number, bookmark),
-    tagNames: bookmark.tagNames,
+    tags: bookmark.tagNames.map((name) => ({ name, origin: 'user' as const })),
   }));
   if (items.length > 0) {
     await tagNewItems(context, sql, items);

@@ -14,7 +14,7 @@ export function getExtension(fileName: string): string | null {
 }
 
 /** `suffix` is empty or starts with the dot. */
-export function getPortableFileName({ title, uri }: Pick<Item, 'title' | 'uri'>): {
+function getPortableFileName({ title, uri }: Pick<Item, 'title' | 'uri'>): {
   stem: string;
   suffix: string;
 } {

@@ -197,9 +197,9 @@ const ITEM_COMMANDS = [
     if (!duplicate) return;
     const original = model.findOriginal(duplicate);
     const tags = new Set([...original.tags, ...duplicate.tags]);
-    const merge = mergeDuplicate(core.context, duplicate.id);
-    if (tags.size > MAX_TAG_COUNT) return expect(merge).rejects.toThrow('Not merged');
-    expect(await merge).toBe(original.id);
+    const mergePromise = mergeDuplicate(core.context, duplicate.id);
+    if (tags.size > MAX_TAG_COUNT) return expect(mergePromise).rejects.toThrow('Not merged');
+    expect(await mergePromise).toBe(original.id);
     const editedItems = [original, duplicate].filter(({ isTitleEdited }) => isTitleEdited);
     const [title = original.title, secondTitle] = new Set(editedItems.map((item) => item.title));
     const note = [original.note, secondTitle, duplicate.note].join(' ');
