@@ -122,6 +122,14 @@ test('counts a saved link without room for a tag as shortened', async () => {
   expect(names).not.toContain('overflows');
 });
 
+test('does not count as a use of its tags', async () => {
+  await core.captureText('https://example.com/a');
+  await addTags(core.context, await core.captureTexts('Milk'), ['home']);
+  const [usedAt] = await core.queryColumn('SELECT used_at FROM tag');
+  await importRows(['https://example.com/a,,home|travel', 'https://example.com/b,,work']);
+  expect(await core.queryColumn('SELECT used_at FROM tag ORDER BY name')).toEqual([usedAt, 0, 0]);
+});
+
 test('changes nothing on a second import', async () => {
   await importRows(LARGE_ROWS);
   const items = await listItems();

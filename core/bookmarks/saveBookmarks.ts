@@ -93,6 +93,25 @@ async function tagSavedItems(
   return fullItemCount;
 }
 
+/**
+ * An import is not a use of its tags, or they would displace the user's recent ones. The returned function resets
+ * `used_at` to its present value, which is 0 for a tag that does not exist yet.
+ */
+async function snapshotUseTimes(
+  sql: SqlSession,
+  bookmarks: readonly Bookmark[],
+): Promise<() => Promise<void>> {
+  const rows = await sql.queryRows<{ name: string; usedAt: number }>(
+    'SELECT value AS name, ifnull(used_at, 0) AS usedAt FROM json_each(?) LEFT JOIN tag ON tag.name = value',
+    [...new Set(bookmarks.flatMap(({ tagNames }) => tagNames))],
+  );
+  return () =>
+    sql.runStatement(
+      `UPDATE tag SET used_at = value ->> 'usedAt' FROM json_each(?) WHERE name = value ->> 'name'`,
+      rows,
+    );
+}
+
 /** `bookmarks` are oldest first and have distinct URLs. New items get row ids from `minRowId` up. */
 export async function saveBookmarks(
   context: CoreContext,
@@ -100,6 +119,7 @@ export async function saveBookmarks(
   bookmarks: readonly Bookmark[],
   minRowId: number,
 ): Promise<BatchResult> {
+  const restoreUseTimes = await snapshotUseTimes(sql, bookmarks);
   const savedLinks = await findSavedLinks(sql, bookmarks);
   const missingTags = bookmarks.flatMap(({ url, tagNames }) => {
     const link = savedLinks.get(url);
@@ -124,6 +144,7 @@ export async function saveBookmarks(
     await insertItems(sql, items);
     await scheduleIndexCompaction(sql);
   }
+  await restoreUseTimes();
   return {
     importedCount: items.length,
     shortenedCount: fullItemCount + newBookmarks.filter(({ isShortened }) => isShortened).length,
