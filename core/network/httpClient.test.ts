@@ -43,6 +43,14 @@ test('reports a timeout before the response', async () => {
   });
 });
 
+test('reports a timeout where AbortSignal has no reason, as in React Native', async () => {
+  const reasonSpy = jest.spyOn(AbortSignal.prototype, 'reason', 'get').mockReturnValue(undefined);
+  const fetch = (_, { signal }) =>
+    new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Error('fetch failed'))));
+  const result = sendHttpRequest({ ...createFakeNetwork(), fetch }, { ...REQUEST, timeoutMs: 20 });
+  await expect(result.finally(() => reasonSpy.mockRestore())).rejects.toMatchObject({ reason: 'timeout' });
+});
+
 test('keeps the bytes that arrived before a timeout during the body', async () => {
   const network = createNetwork(
     () => new Response(new ReadableStream({ start: (stream) => stream.enqueue(Uint8Array.of(1, 2)) })),

@@ -1,6 +1,6 @@
 // Every request that the app makes: HTTPS only, no cookies, no automatic redirect, bounded in time and size.
 import { concatBytes } from '@noble/hashes/utils.js';
-import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axios, { AxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import type { NetworkService } from '../services';
 import { parseWebUrl } from '../text/urls';
 
@@ -66,14 +66,19 @@ function createClient(network: NetworkService): AxiosInstance {
     url: string,
     { method, headers, body, signal }: RequestInit,
   ): Promise<object> => {
-    const response = await network.fetch(url, {
-      method,
-      headers,
-      body,
-      signal,
-      redirect: 'manual',
-      credentials: 'omit',
-    });
+    const response = await network
+      .fetch(url, {
+        method,
+        headers,
+        body,
+        signal,
+        redirect: 'manual',
+        credentials: 'omit',
+      })
+      .catch((error: unknown) => {
+        // axios recognizes its timeout by signal.reason, which React Native's AbortSignal lacks.
+        throw signal?.aborted ? new AxiosError('The request was aborted', AxiosError.ETIMEDOUT) : error;
+      });
     const responseHeaders: Record<string, string> = {};
     response.headers.forEach((value, name) => (responseHeaders[name.toLowerCase()] = value));
     return {
