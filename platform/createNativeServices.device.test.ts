@@ -411,13 +411,15 @@ if (isAndroid) {
     expect(await services.pickers.pickImages()).toBe('denied');
     expect(expoModules.ExponentImagePicker.launchImageLibraryAsync).not.toHaveBeenCalled();
   });
-
-  test('the background task is aborted when its time expires', async () => {
-    services.background.registerTask(
-      (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve)),
-    );
-    const result = runBackgroundTask();
-    expoModules.ExpoBackgroundTask.emit('onTasksExpired');
-    expect(await result).toBe(1);
-  });
 }
+
+test('the background task is aborted before the system would stop it', async () => {
+  jest.useFakeTimers();
+  services.background.registerTask(
+    (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve)),
+  );
+  const result = runBackgroundTask();
+  await jest.advanceTimersByTimeAsync(3 * 60 * 1000);
+  jest.useRealTimers();
+  expect(await result).toBe(1);
+});
