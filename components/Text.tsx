@@ -19,3 +19,6 @@ export const Text = styled(TamaguiText, {
     },
   } as const,
 });
+
+/** A style, because Tamagui drops the `userSelect` prop on Android and iOS. */
+export const SELECTABLE_TEXT = { userSelect: 'text' } as const;

@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Column } from '../components/Stack';
-import { Text } from '../components/Text';
+import { SELECTABLE_TEXT, Text } from '../components/Text';
 import { isDiskFullError, NewerDatabaseError, UserFacingError } from '../core/errors';
 import { useCaptures } from '../hooks/useCaptures';
 import { describeError } from '../utils/describeError';
@@ -61,7 +61,7 @@ export function FaultScreen(props: FaultScreenProps): ReactElement {
         )}
         <Button label="Try again" tone="prominent" onPress={props.onRetry} />
         {detail !== undefined && (
-          <Text variant="meta" textAlign="center" numberOfLines={4} marginTop={8} userSelect="text">
+          <Text variant="meta" textAlign="center" numberOfLines={4} marginTop={8} style={SELECTABLE_TEXT}>
             {detail}
           </Text>
         )}

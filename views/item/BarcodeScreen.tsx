@@ -6,7 +6,7 @@ import { Button, IconButton } from '../../components/Button';
 import { PendingScreen } from '../../components/PendingScreen';
 import { BottomBar, Screen, StackHeader } from '../../components/Screen';
 import { Column } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { SELECTABLE_TEXT, Text } from '../../components/Text';
 import { ABSOLUTE_FILL, FLEX_FILL } from '../../constants/layout';
 import type { ScreenProps } from '../../constants/routes';
 import type { Barcode, ItemDetail } from '../../core/models';
@@ -66,7 +66,7 @@ export function BarcodeScreen({ route }: ScreenProps<'Barcode'>): ReactElement {
         color="$paperText"
         textAlign="center"
         numberOfLines={3}
-        userSelect="text"
+        style={SELECTABLE_TEXT}
         margin={16}
         marginBottom={barcodeCount > 1 ? 16 : bottom + 32}
       >

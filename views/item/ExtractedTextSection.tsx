@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { HighlightedText } from '../../components/HighlightedText';
 import { Section } from '../../components/Section';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { SELECTABLE_TEXT, Text } from '../../components/Text';
 import { FLEX_FILL, SCREEN_PADDING } from '../../constants/layout';
 import type { ItemDetail } from '../../core/models';
 import { type HighlightTerm, highlightText } from '../../core/text/highlight';
@@ -43,7 +43,7 @@ export function ExtractedTextSection({
             testID="extracted-text"
             fontSize={14}
             lineHeight={20}
-            userSelect="text"
+            style={SELECTABLE_TEXT}
             numberOfLines={terms.length > 0 ? undefined : 10}
           >
             <HighlightedText

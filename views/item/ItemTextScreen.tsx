@@ -6,7 +6,7 @@ import { IconButton } from '../../components/Button';
 import { HighlightedText } from '../../components/HighlightedText';
 import { PendingScreen } from '../../components/PendingScreen';
 import { Screen, StackHeader } from '../../components/Screen';
-import { Text } from '../../components/Text';
+import { SELECTABLE_TEXT, Text } from '../../components/Text';
 import type { ScreenProps } from '../../constants/routes';
 import { highlightText } from '../../core/text/highlight';
 import { useItem } from '../../hooks/useItem';
@@ -32,7 +32,7 @@ export function ItemTextScreen({ route }: ScreenProps<'ItemText'>): ReactElement
         initialScrollIndex={firstMatchIndex || undefined}
         contentContainerStyle={{ padding: 16, paddingBottom: bottom + 32 }}
         renderItem={({ item: block }) => (
-          <Text lineHeight={23} userSelect="text">
+          <Text lineHeight={23} style={SELECTABLE_TEXT}>
             <HighlightedText segments={highlightText(block.replace(/\r?\n$/, ''), terms)} />
           </Text>
         )}
