@@ -158,7 +158,7 @@ export interface HardwareService {
 export interface BackgroundService {
   /**
    * Sets what the system runs while the app is closed. Call it while the entry module is evaluated, because a
-   * headless start mounts no component. `signal` aborts when the system withdraws the time.
+   * headless start mounts no component. `signal` aborts before the system withdraws the time.
    */
   registerTask(runTask: (signal: AbortSignal) => Promise<void>): void;
 }

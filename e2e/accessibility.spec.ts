@@ -20,7 +20,10 @@ function listSmallTargets(page: Page) {
     .reduce((union, locator) => union.or(locator));
   return controls.evaluateAll((elements) =>
     elements
-      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < 44)
+      .filter(
+        ({ isConnected, offsetWidth, offsetHeight }) =>
+          isConnected && Math.min(offsetWidth, offsetHeight) < 44,
+      )
       .map((element) => element.ariaLabel ?? element.textContent),
   );
 }

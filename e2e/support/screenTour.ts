@@ -36,7 +36,7 @@ export async function visitEveryScreen(
   await tapButton(/^Sort/);
   await visitScreen('sort-sheet', 'Sort by', 'Close');
   await tapButton(/^Filter by travel/);
-  await visitScreen('workspace-filtered', 'Clear', 'Filter');
+  await visitScreen('workspace-filtered', /^7 items$/, 'Filter');
   await visitScreen('filter-sheet', 'Untagged', 'Close');
   await getEntryRow(page, 'Lisbon trip').tap();
   await visitScreen('bundle', 'Guesthouse booking', 'Back');
