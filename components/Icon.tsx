@@ -1,6 +1,6 @@
 // A decorative Ionicon. The control around it carries the accessible name.
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '../constants/theme';
 import { usePalette } from '../hooks/usePalette';
 
@@ -16,7 +16,7 @@ interface IconProps {
   tint?: string;
 }
 
-export function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text', tint }: IconProps): ReactElement {
   const palette = usePalette();
   return <Ionicons name={name} size={size} color={tint ?? palette[color]} aria-hidden />;
-}
+});

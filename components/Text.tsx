@@ -1,21 +1,25 @@
 // All text, in the app's type scale.
 import { styled, Text as TamaguiText } from '@tamagui/core';
+import { Platform } from 'react-native';
+import { TEXT_STYLES } from '../constants/fonts';
+
+/** A phone takes a text's direction from its content; a browser must be told to. */
+const DIRECTION_PROPS: object = Platform.OS === 'web' ? { dir: 'auto', textAlign: 'start' } : {};
 
 export const Text = styled(TamaguiText, {
   name: 'Text',
   color: '$text',
+  ...TEXT_STYLES.body,
   fontFamily: '$body',
-  fontSize: 15,
-  lineHeight: 21,
-  textAlign: 'left',
+  ...DIRECTION_PROPS,
   variants: {
     variant: {
-      heading: { fontFamily: '$bold', fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
-      title: { fontFamily: '$semibold', fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
-      strong: { fontFamily: '$semibold', letterSpacing: -0.1 },
-      label: { fontFamily: '$medium' },
-      chip: { fontFamily: '$medium', fontSize: 13, lineHeight: 18 },
-      meta: { fontSize: 13, lineHeight: 18, color: '$secondaryText' },
+      heading: { ...TEXT_STYLES.heading, fontFamily: '$bold' },
+      title: { ...TEXT_STYLES.title, fontFamily: '$semibold' },
+      strong: { ...TEXT_STYLES.strong, fontFamily: '$semibold' },
+      label: { ...TEXT_STYLES.label, fontFamily: '$medium' },
+      chip: { ...TEXT_STYLES.chip, fontFamily: '$medium' },
+      meta: { ...TEXT_STYLES.meta, fontFamily: '$body', color: '$secondaryText' },
     },
   } as const,
 });

@@ -12,3 +12,13 @@ export const FONT_FAMILIES = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 } as const satisfies Record<string, keyof typeof FONT_ASSETS>;
+
+export const TEXT_STYLES = {
+  body: { fontFamily: FONT_FAMILIES.body, fontSize: 15, lineHeight: 21 },
+  heading: { fontFamily: FONT_FAMILIES.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  title: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
+  strong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 21, letterSpacing: -0.1 },
+  label: { fontFamily: FONT_FAMILIES.medium, fontSize: 15, lineHeight: 21 },
+  chip: { fontFamily: FONT_FAMILIES.medium, fontSize: 13, lineHeight: 18 },
+  meta: { fontFamily: FONT_FAMILIES.body, fontSize: 13, lineHeight: 18 },
+} as const;

@@ -1,23 +1,48 @@
 // The content of a dense row: tile, title and date; type and one line of tags; then where a search matched.
 import { memo, type ReactElement } from 'react';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, Text, View } from 'react-native';
+import { TEXT_STYLES } from '../../constants/fonts';
 import { SCREEN_PADDING, TILE_SIZE } from '../../constants/layout';
 import type { Entry } from '../../core/models';
 import { type HighlightTerm, highlightText } from '../../core/text/highlight';
+import { createStyleHook } from '../../hooks/createStyleHook';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { describeEntry } from '../../utils/describeEntry';
 import { countFittingChips, estimateTextWidth } from '../../utils/fitChips';
-import { formatRelativeDate } from '../../utils/formatDate';
 import { HighlightedText } from '../HighlightedText';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Stack';
 import { TagLabel } from '../tags/TagLabel';
-import { Text } from '../Text';
 import { EntryTile } from './EntryTile';
 
 const TILE_GAP = 10;
 const MAX_TYPE_LABEL_WIDTH = 140;
 /** Where a row's text starts. */
 export const ROW_TEXT_INSET = SCREEN_PADDING + TILE_SIZE + TILE_GAP;
+
+const useStyles = createStyleHook((palette) => {
+  const line = { flexDirection: 'row', alignItems: 'center', gap: 4 } as const;
+  const meta = { ...TEXT_STYLES.meta, color: palette.secondaryText, flexShrink: 0 };
+  return {
+    row: {
+      flexDirection: 'row',
+      alignItems: 'flex-start',
+      gap: TILE_GAP,
+      paddingHorizontal: SCREEN_PADDING,
+      paddingVertical: 8,
+      userSelect: 'none',
+    },
+    lines: { flex: 1, gap: 2 },
+    titleLine: { ...line, gap: 8 },
+    tagLine: { ...line, minHeight: 20 },
+    bundleLine: line,
+    title: { ...TEXT_STYLES.strong, color: palette.text, flex: 1 },
+    status: { ...TEXT_STYLES.chip, color: palette.accentText },
+    meta,
+    typeLabel: { ...meta, maxWidth: '100%' },
+    typeLabelBeforeTags: { ...meta, maxWidth: MAX_TYPE_LABEL_WIDTH, marginRight: 2 },
+    bundleTitle: { ...meta, flexShrink: 1 },
+  };
+});
 
 interface EntryRowProps {
   entry: Entry;
@@ -33,7 +58,9 @@ export const EntryRow = memo(function EntryRow({
   terms = [],
   showsStatus,
 }: EntryRowProps): ReactElement {
+  const styles = useStyles();
   const { title, typeLabel, tags, createdAt, status } = describeEntry(entry);
+  const relativeDate = useRelativeDate(createdAt);
   const lineWidth = (width - ROW_TEXT_INSET - SCREEN_PADDING) / PixelRatio.getFontScale();
   const chipCount = countFittingChips(
     tags.map(({ name }) => name),
@@ -41,57 +68,39 @@ export const EntryRow = memo(function EntryRow({
   );
   const bundleTitle = entry.type === 'item' && terms.length > 0 ? entry.item.bundleTitle : null;
   return (
-    <Row
-      alignItems="flex-start"
-      gap={TILE_GAP}
-      paddingHorizontal={SCREEN_PADDING}
-      paddingVertical={8}
-      userSelect="none"
-    >
+    <View style={styles.row}>
       <EntryTile entry={entry} />
-      <Column flex={1} gap={2}>
-        <Row gap={8}>
-          <Text testID="entry-title" variant="strong" flex={1} numberOfLines={1}>
+      <View style={styles.lines}>
+        <View style={styles.titleLine}>
+          <Text testID="entry-title" style={styles.title} numberOfLines={1}>
             {terms.length > 0 ? <HighlightedText segments={highlightText(title, terms)} /> : title}
           </Text>
-          {showsStatus && status === 'queued' && (
-            <Text variant="chip" color="$accentText">
-              In queue
-            </Text>
-          )}
-          <Text variant="meta">{formatRelativeDate(createdAt)}</Text>
-        </Row>
-        <Row gap={4} minHeight={20}>
-          <Text
-            variant="meta"
-            numberOfLines={1}
-            marginRight={2}
-            flexShrink={0}
-            maxWidth={tags.length > 0 ? MAX_TYPE_LABEL_WIDTH : '100%'}
-          >
+          {showsStatus && status === 'queued' && <Text style={styles.status}>In queue</Text>}
+          <Text style={styles.meta}>{relativeDate}</Text>
+        </View>
+        <View style={styles.tagLine}>
+          <Text style={tags.length > 0 ? styles.typeLabelBeforeTags : styles.typeLabel} numberOfLines={1}>
             {typeLabel}
           </Text>
           {tags.slice(0, chipCount).map((tag, index) => (
             <TagLabel key={index} tag={tag} />
           ))}
-          {tags.length > chipCount && (
-            <Text variant="meta" flexShrink={0}>{`+${tags.length - chipCount}`}</Text>
-          )}
-        </Row>
+          {tags.length > chipCount && <Text style={styles.meta}>{`+${tags.length - chipCount}`}</Text>}
+        </View>
         {entry.type === 'item' && entry.snippet && (
-          <Text variant="meta" numberOfLines={1}>
+          <Text style={styles.meta} numberOfLines={1}>
             <HighlightedText segments={entry.snippet} />
           </Text>
         )}
         {bundleTitle !== null && (
-          <Row gap={4}>
+          <View style={styles.bundleLine}>
             <Icon name="albums-outline" size={13} color="secondaryText" />
-            <Text variant="meta" flex={1} numberOfLines={1}>
+            <Text style={styles.bundleTitle} numberOfLines={1}>
               {bundleTitle}
             </Text>
-          </Row>
+          </View>
         )}
-      </Column>
-    </Row>
+      </View>
+    </View>
   );
 });

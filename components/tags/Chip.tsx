@@ -1,17 +1,26 @@
 // A pressable chip, drawn 32 points high inside a 44-point target, with an optional remove button.
 import type { PropsWithChildren, ReactElement, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { TEXT_STYLES } from '../../constants/fonts';
 import { ABSOLUTE_FILL, CONTROL_RADIUS } from '../../constants/layout';
 import type { ColorPair } from '../../constants/theme';
 import type { TagColor } from '../../core/models';
 import { usePalette, useTagColors } from '../../hooks/usePalette';
 import { formatNumber } from '../../utils/formatCount';
 import { Icon, type IconName } from '../Icon';
-import { Column, Row } from '../Stack';
-import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 
 export const CHIP_GAP = 6;
+
+const styles = StyleSheet.create({
+  chip: { flexDirection: 'row', alignItems: 'center', maxWidth: 280 },
+  background: { ...ABSOLUTE_FILL, top: 6, bottom: 6, borderRadius: CONTROL_RADIUS },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, padding: 10 },
+  contentWithIcon: { paddingLeft: 8 },
+  label: { ...TEXT_STYLES.chip, flexShrink: 1, userSelect: 'none' },
+  excludedLabel: { textDecorationLine: 'line-through' },
+  count: { ...TEXT_STYLES.meta, flexShrink: 0, userSelect: 'none' },
+});
 
 /** "suggested" is the dashed outline of a tag that AI proposes. */
 type ChipAppearance = TagColor | 'plain' | 'selected' | 'excluded' | 'action' | 'suggested';
@@ -35,44 +44,27 @@ export function Chip({ label, appearance, icon, count, removal, ...props }: Chip
     suggested: { fill: 'transparent', text: palette.accentText, border: palette.accent },
   };
   const { fill, text, border } = colorsByAppearance[appearance];
+  const borderStyle = appearance === 'suggested' ? 'dashed' : 'solid';
   return (
-    <Row maxWidth={280} flexShrink={0}>
-      <Column
-        {...ABSOLUTE_FILL}
+    <View style={styles.chip}>
+      <View
         testID={`chip-${appearance}`}
-        top={6}
-        bottom={6}
-        borderRadius={CONTROL_RADIUS}
-        backgroundColor={fill}
-        borderColor={border}
-        borderWidth={border ? 1 : 0}
-        borderStyle={appearance === 'suggested' ? 'dashed' : 'solid'}
+        style={[
+          styles.background,
+          { backgroundColor: fill, borderColor: border, borderWidth: border ? 1 : 0, borderStyle },
+        ]}
       />
       <Touchable aria-label={label} {...props} style={{ flexShrink: 1 }}>
-        <Row
-          justifyContent="center"
-          gap={4}
-          paddingLeft={icon ? 8 : 10}
-          paddingRight={10}
-          paddingVertical={10}
-        >
+        <View style={[styles.content, icon && styles.contentWithIcon]}>
           {icon && <Icon name={icon} size={14} tint={text} />}
           <Text
-            variant="chip"
-            color={text}
             numberOfLines={1}
-            flexShrink={1}
-            userSelect="none"
-            textDecorationLine={appearance === 'excluded' ? 'line-through' : 'none'}
+            style={[styles.label, appearance === 'excluded' && styles.excludedLabel, { color: text }]}
           >
             {label}
           </Text>
-          {count !== undefined && (
-            <Text variant="meta" color={text} userSelect="none">
-              {formatNumber(count)}
-            </Text>
-          )}
-        </Row>
+          {count !== undefined && <Text style={[styles.count, { color: text }]}>{formatNumber(count)}</Text>}
+        </View>
       </Touchable>
       {removal && (
         <Touchable
@@ -83,7 +75,7 @@ export function Chip({ label, appearance, icon, count, removal, ...props }: Chip
           <Icon name="close" size={15} tint={text} />
         </Touchable>
       )}
-    </Row>
+    </View>
   );
 }
 

@@ -1,10 +1,10 @@
 // The strip of chips: active filters first, then the tags of the current result with their counts.
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { Chip, ChipStrip } from '../../components/tags/Chip';
 import { KIND_APPEARANCES } from '../../constants/itemKinds';
 import { SCREEN_PADDING } from '../../constants/layout';
-import type { Tag } from '../../core/models';
+import type { CountedTag, Tag } from '../../core/models';
 import type { ResultCounts } from '../../core/search/resultCounts';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useTags } from '../../hooks/useTags';
@@ -24,8 +24,33 @@ import { FilterSheet } from './FilterSheet';
 const MAX_RESULT_CHIP_COUNT = 12;
 const EXCLUDE_ACTIONS = [{ name: 'exclude', label: 'Exclude' }];
 
-export function FilterStrip({ counts }: { counts: ResultCounts | undefined }): ReactElement {
+const ResultChip = memo(function ResultChip({ id, name, color, itemCount }: CountedTag): ReactElement {
   const { hardware } = useRuntime().services;
+
+  function excludeTag(): void {
+    hardware.playHaptic('impact');
+    toggleTagExclusion(id);
+  }
+
+  return (
+    <Chip
+      label={name}
+      count={itemCount}
+      aria-label={`Filter by ${name}, ${formatCount(itemCount, 'item')}`}
+      appearance={color}
+      onPress={() => toggleTagFilter(id)}
+      onLongPress={excludeTag}
+      accessibilityActions={EXCLUDE_ACTIONS}
+      onAccessibilityAction={excludeTag}
+    />
+  );
+});
+
+export const FilterStrip = memo(function FilterStrip({
+  counts,
+}: {
+  counts: ResultCounts | undefined;
+}): ReactElement {
   const filter = useWorkspaceFilter();
   const { tagIds, excludedTagIds } = filter;
   const filterCount = countFilters(filter);
@@ -52,11 +77,6 @@ export function FilterStrip({ counts }: { counts: ResultCounts | undefined }): R
     ids.flatMap((tagId) => knownTags.find(({ id }) => id === tagId) ?? []);
   const otherTags = resultTags.filter(({ id }) => !tagIds.includes(id) && !excludedTagIds.includes(id));
   const openSheet = (): void => setIsSheetOpen(true);
-
-  function excludeTag(tagId: string): void {
-    hardware.playHaptic('impact');
-    toggleTagExclusion(tagId);
-  }
 
   const activeChips = [
     ...findTags(tagIds).map(({ id, name }) => ({ id, label: name, onPress: () => toggleTagFilter(id) })),
@@ -100,18 +120,8 @@ export function FilterStrip({ counts }: { counts: ResultCounts | undefined }): R
             onPress={() => toggleTagExclusion(id)}
           />
         ))}
-        {otherTags.slice(0, MAX_RESULT_CHIP_COUNT).map(({ id, name, color, itemCount }, index) => (
-          <Chip
-            key={index}
-            label={name}
-            count={itemCount}
-            aria-label={`Filter by ${name}, ${formatCount(itemCount, 'item')}`}
-            appearance={color}
-            onPress={() => toggleTagFilter(id)}
-            onLongPress={() => excludeTag(id)}
-            accessibilityActions={EXCLUDE_ACTIONS}
-            onAccessibilityAction={() => excludeTag(id)}
-          />
+        {otherTags.slice(0, MAX_RESULT_CHIP_COUNT).map((tag) => (
+          <ResultChip key={tag.id} {...tag} />
         ))}
         {otherTags.length > MAX_RESULT_CHIP_COUNT && (
           <Chip
@@ -124,4 +134,4 @@ export function FilterStrip({ counts }: { counts: ResultCounts | undefined }): R
       {isSheetOpen && <FilterSheet counts={counts} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
+});

@@ -1,6 +1,6 @@
 // The main screen: search, tag filters and the dense list of the library.
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { EntryList } from '../../components/entries/EntryList';
 import { SelectableRow, type SelectableRowProps } from '../../components/entries/SelectableRow';
 import { InertView } from '../../components/InertView';
@@ -19,6 +19,9 @@ import { EmptyWorkspace } from './EmptyWorkspace';
 import { FilterStrip } from './FilterStrip';
 import { ResultBar } from './ResultBar';
 import { SearchBar } from './SearchBar';
+
+const MemoizedSearchBar = memo(SearchBar);
+const MemoizedAddButton = memo(AddButton);
 
 function WorkspaceRow(props: SelectableRowProps): ReactElement {
   return <SelectableRow {...props} showsStatus />;
@@ -40,7 +43,7 @@ export function WorkspaceScreen(): ReactElement {
         {isSelecting ? (
           <SelectionHeader filter={filter} />
         ) : (
-          <SearchBar canSelect={Boolean(list.entries?.length)} />
+          <MemoizedSearchBar canSelect={Boolean(list.entries?.length)} />
         )}
         <InertView {...filterControlProps}>
           <FilterStrip counts={counts} />
@@ -51,7 +54,7 @@ export function WorkspaceScreen(): ReactElement {
       </InertView>
       <Column flex={1}>
         <EntryList list={list} RowComponent={WorkspaceRow} emptyState={<EmptyWorkspace counts={counts} />} />
-        {!isSelecting && <AddButton />}
+        {!isSelecting && <MemoizedAddButton />}
       </Column>
       {isSelecting && <SelectionActions />}
     </Screen>
