@@ -4,9 +4,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ComponentType, type ReactElement, useEffect, useState } from 'react';
 import { InertView } from '../components/InertView';
 import { createQueryClient, subscribeQueriesToEvents } from '../hooks/queryClient';
-import { useCaptures } from '../hooks/useCaptures';
+import { type CaptureSession, useCaptures } from '../hooks/useCaptures';
 import { type Runtime, RuntimeContext } from '../hooks/useRuntime';
 import { CaptureOverlay } from '../views/capture/CaptureOverlay';
+
+/** Rendering "Saving…" occupies the thread on which the save runs. */
+const SAVING_DELAY_MS = 150;
 
 /** Not React.lazy, which holds content back for 300 ms after it has shown a fallback. */
 function useMainApp(shouldLoad: boolean): ReactElement | null {
@@ -22,17 +25,29 @@ function useMainApp(shouldLoad: boolean): ReactElement | null {
   return result?.element ?? null;
 }
 
+/** The session whose overlay is due: a save that ends within SAVING_DELAY_MS shows only its outcome. */
+function useVisibleSession(session: CaptureSession | undefined): CaptureSession | undefined {
+  const [slowSessionId, setSlowSessionId] = useState<number>();
+  const savingSessionId = session?.outcome.type === 'saving' ? session.id : undefined;
+  useEffect(() => {
+    if (savingSessionId === undefined) return;
+    const timer = setTimeout(() => setSlowSessionId(savingSessionId), SAVING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [savingSessionId]);
+  return savingSessionId === undefined || savingSessionId === slowSessionId ? session : undefined;
+}
+
 export function AppLayers({ runtime }: { runtime: Runtime }): ReactElement {
   const [queryClient] = useState(createQueryClient);
   useEffect(() => subscribeQueriesToEvents(queryClient, runtime.context.events), [queryClient, runtime]);
   const { sessions, isAppHidden } = useCaptures();
-  const session = sessions.at(-1);
+  const session = useVisibleSession(sessions.at(-1));
   const mainApp = useMainApp(!isAppHidden);
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={queryClient}>
         <InertView
-          isInert={isAppHidden || session !== undefined}
+          isInert={isAppHidden || sessions.length > 0}
           style={{ flex: 1, opacity: isAppHidden ? 0 : 1 }}
         >
           {mainApp}

@@ -2,7 +2,7 @@
 // is transparent, so that the source app shows behind the capture overlay.
 import { TamaguiProvider } from '@tamagui/core';
 import { useFonts } from 'expo-font';
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { lazy, type PropsWithChildren, type ReactElement, Suspense, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ICON_FONT_ASSETS } from '../components/Icon';
@@ -19,10 +19,22 @@ import { getRuntime } from './runtime';
 
 const FaultScreen = lazy(async () => ({ default: (await import('../views/FaultScreen')).FaultScreen }));
 
-export function AppRoot({ services }: { services: Services }): ReactElement {
-  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
+/** The window is edge-to-edge on both platforms, so neither resizes it for the keyboard. */
+function AppWindow({ children }: PropsWithChildren): ReactElement {
   const { screen } = usePalette();
   const isAppHidden = useCaptures((state) => state.isAppHidden);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: isAppHidden ? undefined : screen }}
+    >
+      <View style={FLEX_FILL}>{children}</View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function AppRoot({ services }: { services: Services }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...ICON_FONT_ASSETS });
   const [startup, setStartup] = useState<{ runtime: Runtime } | { error: unknown } | null>(null);
   useEffect(() => {
     if (startup !== null) return;
@@ -31,6 +43,10 @@ export function AppRoot({ services }: { services: Services }): ReactElement {
       (error: unknown) => setStartup({ error }),
     );
   }, [services, startup]);
+  useEffect(() => {
+    // The screens load while the database opens. AppLayers imports them again, and reports a failure.
+    if (!useCaptures.getState().isAppHidden) import('./MainApp').catch(() => undefined);
+  }, []);
 
   function renderContent(): ReactElement | null {
     if (startup === null || !(areFontsLoaded || fontError)) return null;
@@ -48,15 +64,9 @@ export function AppRoot({ services }: { services: Services }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <TamaguiProvider config={tamaguiConfig} defaultTheme={useThemeName()}>
-        {/* The window is edge-to-edge on both platforms, so neither resizes it for the keyboard. */}
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{ flex: 1, backgroundColor: isAppHidden ? undefined : screen }}
-        >
-          <View style={FLEX_FILL}>
-            <Suspense>{renderContent()}</Suspense>
-          </View>
-        </KeyboardAvoidingView>
+        <AppWindow>
+          <Suspense>{renderContent()}</Suspense>
+        </AppWindow>
       </TamaguiProvider>
     </SafeAreaProvider>
   );

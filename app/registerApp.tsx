@@ -10,6 +10,10 @@ import { getRuntime } from './runtime';
 export function registerApp(services: Services, Frame: ComponentType<PropsWithChildren> = Fragment): void {
   useCaptures.setState({ isAppHidden: services.shareTarget.hasLaunchShare() });
   services.shareTarget.subscribeToShares((share) => void startCapture(getRuntime(services), share, 'share'));
+  // Until the overlay is mounted, Back would finish the activity and end its access to the files being copied.
+  services.hardware.subscribeToBackButton(() =>
+    useCaptures.getState().sessions.some(({ outcome }) => outcome.type === 'saving'),
+  );
   services.background.registerTask(async (signal) => {
     const { runBackgroundTask } = await import('./backgroundWork');
     await runBackgroundTask(await getRuntime(services), signal);

@@ -26,7 +26,7 @@ export const useCaptures = create<CaptureState>(() => ({ sessions: [], isAppHidd
 
 let lastSessionId = 0;
 
-const hasShareSession = (): boolean =>
+export const hasShareSession = (): boolean =>
   useCaptures.getState().sessions.some(({ origin }) => origin === 'share');
 
 export function isFullySaved({ outcome }: CaptureSession): boolean {
@@ -39,7 +39,8 @@ async function saveShare(
 ): Promise<CaptureResult> {
   const [{ context, jobRunner }, resolvedShare] = await Promise.all([runtime, share]);
   const resumeJobs = jobRunner.pauseJobs();
-  return captureShare(context, resolvedShare).finally(resumeJobs);
+  // By the next task the overlay is mounted, and holds a pause of its own.
+  return captureShare(context, resolvedShare).finally(() => setTimeout(resumeJobs));
 }
 
 export async function startCapture(

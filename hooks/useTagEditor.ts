@@ -52,6 +52,8 @@ export function useTagEditor(
     // With the first item's id second in the key, the ranking is read again when that item's text arrives.
     queryKey: ['tagCompletions', ...itemIds],
     queryFn: () => listTagCompletions(context, itemIds),
+    // Without items the capture is still being saved, and must not wait for this read.
+    enabled: itemIds.length > 0,
     placeholderData: keepPreviousData,
   });
   const chosenTags = tags

@@ -1,7 +1,8 @@
 // Counts with their noun.
 
 export function formatNumber(count: number): string {
-  return count.toLocaleString('en-US');
+  // The first use of Intl loads its locale data, for which a cold share should not wait.
+  return count < 1000 ? String(count) : count.toLocaleString('en-US');
 }
 
 /** "1 item", "2,000 items". */

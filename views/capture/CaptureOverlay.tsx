@@ -1,5 +1,5 @@
 // The small sheet over the source app. It confirms only after the commit, and leaves only after it.
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { AccessibilityInfo, AppState, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../components/Backdrop';
@@ -18,7 +18,9 @@ export function CaptureOverlay({ session }: { session: CaptureSession }): ReactE
   const runtime = useRuntime();
   const insets = useSafeAreaInsets();
   const { outcome } = session;
-  const itemIds = outcome.type === 'finished' ? outcome.items.map(({ id }) => id) : [];
+  // The confirmation is rendered first, and the tag editor after it.
+  const savedItems = useDeferredValue(outcome.type === 'finished' ? outcome.items : null, null);
+  const itemIds = savedItems?.map(({ id }) => id) ?? [];
   const editor = useTagEditor(itemIds);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   // "immediate" follows a tap or Back during the save; "manual" follows any touch of the tag editor.
@@ -49,13 +51,16 @@ export function CaptureOverlay({ session }: { session: CaptureSession }): ReactE
   }, [isSaved, dismissalMode, isScreenReaderEnabled]);
 
   // After Home or Recents, the next launch must show the app and not this overlay.
+  const [isInBackground, setIsInBackground] = useState(false);
   useEffect(() => {
-    if (!isSaved) return;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') dismissCapture(session.id);
-    });
+    const subscription = AppState.addEventListener('change', (state) =>
+      setIsInBackground(state === 'background'),
+    );
     return () => subscription.remove();
-  }, [isSaved, session.id]);
+  }, []);
+  useEffect(() => {
+    if (isSaved && isInBackground) dismissCapture(session.id);
+  }, [isSaved, isInBackground, session.id]);
 
   useEffect(() => {
     Keyboard.dismiss();
