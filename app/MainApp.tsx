@@ -2,8 +2,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
+import { FrameProvider } from '../components/FrameProvider';
 import { PortalHost } from '../components/Portal';
 import { ToastBar } from '../components/ToastBar';
 import { usePalette, useThemeName } from '../hooks/usePalette';
@@ -40,19 +41,21 @@ export function MainApp(): ReactElement {
   // A new navigator starts on the Workspace, to which a selection made in the Queue must not apply.
   useEffect(() => endSelection, []);
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: screen }}>
+    <View style={{ flex: 1, backgroundColor: screen }}>
       <StatusBar style="auto" />
-      <NavigationContainer
-        key={resetCount}
-        theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: screen } }}
-        documentTitle={{ enabled: false }}
-      >
-        <PortalHost>
-          <RootNavigator />
-        </PortalHost>
-      </NavigationContainer>
-      <ConfirmationSheet />
-      <ToastBar />
-    </GestureHandlerRootView>
+      <FrameProvider>
+        <NavigationContainer
+          key={resetCount}
+          theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: screen } }}
+          documentTitle={{ enabled: false }}
+        >
+          <PortalHost>
+            <RootNavigator />
+          </PortalHost>
+        </NavigationContainer>
+        <ConfirmationSheet />
+        <ToastBar />
+      </FrameProvider>
+    </View>
   );
 }

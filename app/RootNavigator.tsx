@@ -5,11 +5,8 @@ import type { ReactElement } from 'react';
 import type { StackRoutes, TabRoutes } from '../constants/routes';
 import { useIsMotionReduced } from '../hooks/useAccessibility';
 import { BundleScreen } from '../views/bundle/BundleScreen';
-import { BarcodeScreen } from '../views/item/BarcodeScreen';
 import { ItemScreen } from '../views/item/ItemScreen';
 import { ItemTextScreen } from '../views/item/ItemTextScreen';
-import { PictureScreen } from '../views/item/PictureScreen';
-import { QueueScreen } from '../views/queue/QueueScreen';
 import { ReviewScreen } from '../views/review/ReviewScreen';
 import { SettingsScreen } from '../views/settings/SettingsScreen';
 import { TagsScreen } from '../views/tags/TagsScreen';
@@ -19,11 +16,14 @@ import { TabBar } from './TabBar';
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- `getComponent` must return synchronously.
+const loadGestureScreens = (): typeof import('./gestureScreens') => require('./gestureScreens');
+
 function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Workspace" component={WorkspaceScreen} />
-      <Tabs.Screen name="Queue" component={QueueScreen} />
+      <Tabs.Screen name="Queue" getComponent={() => loadGestureScreens().QueueRoute} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
@@ -37,8 +37,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Item" component={ItemScreen} />
       <Stack.Screen name="ItemText" component={ItemTextScreen} />
-      <Stack.Screen name="Picture" component={PictureScreen} />
-      <Stack.Screen name="Barcode" component={BarcodeScreen} />
+      <Stack.Screen name="Picture" getComponent={() => loadGestureScreens().PictureRoute} />
+      <Stack.Screen name="Barcode" getComponent={() => loadGestureScreens().BarcodeRoute} />
       <Stack.Screen name="Bundle" component={BundleScreen} />
       <Stack.Screen name="Review" component={ReviewScreen} />
       <Stack.Screen name="Tags" component={TagsScreen} />

@@ -1,7 +1,7 @@
 // The work that no screen asks for: the iOS inbox, start-up cleanup and the job queue.
 import { AppState } from 'react-native';
-import { ingestInbox } from '../core/inbox/ingestInbox';
-import { writeTagSnapshot } from '../core/inbox/tagSnapshot';
+import type { CaptureFailure } from '../core/capture/itemDrafts';
+import type { CoreContext } from '../core/context';
 import { runStartupMaintenance } from '../core/jobs/jobRunner';
 import { compactIndex } from '../core/search/indexMaintenance';
 import type { Unsubscribe } from '../core/services';
@@ -11,6 +11,17 @@ import { quoteNames } from '../utils/quoteNames';
 
 /** Lets the first rows be read and drawn before any job competes for the database. */
 const STARTUP_DELAY_MS = 300;
+
+// Only iOS has an inbox. Its modules evaluate zod, so the other platforms do not load them.
+const hasInbox = ({ services }: CoreContext): boolean => services.shareTarget.inboxDirectory !== null;
+
+async function ingestInbox(context: CoreContext): Promise<CaptureFailure[]> {
+  return hasInbox(context) ? (await import('../core/inbox/ingestInbox')).ingestInbox(context) : [];
+}
+
+async function writeTagSnapshot(context: CoreContext): Promise<void> {
+  if (hasInbox(context)) await (await import('../core/inbox/tagSnapshot')).writeTagSnapshot(context);
+}
 
 export async function runBackgroundTask({ context, jobRunner }: Runtime, signal: AbortSignal): Promise<void> {
   await ingestInbox(context);
