@@ -1,13 +1,20 @@
 // The SQLite service: a connection to the SQLite worker.
+import { wrap } from 'comlink';
 import { UserFacingError } from '../../core/errors';
 import type { SqliteService, SqlValue } from '../../core/services';
 import type { SqliteWorker } from '../workers/sqliteWorker';
 import { acquireTabLock } from './tabLock';
-import { startWorker } from './vendorModules';
+
+declare global {
+  interface Window {
+    /** Started by dev/public/index.html. */
+    sqliteWorker: Worker;
+  }
+}
 
 /** No connection opens before `fileSystemReady` resolves, so the app never renders an unloadable file URI. */
 export function createBrowserSqlite(fileSystemReady: Promise<void>): SqliteService {
-  const worker = startWorker<SqliteWorker>('sqliteWorker');
+  const worker = wrap<SqliteWorker>(window.sqliteWorker);
   let hasTabLock = false;
   return {
     async openConnection() {

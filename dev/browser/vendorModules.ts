@@ -6,7 +6,7 @@ interface VendorModules {
   createSampleSeeds: typeof import('../samples/createSampleSeeds');
 }
 
-export function startWorker<Api>(name: 'sqliteWorker' | 'imageWorker'): Remote<Api> {
+export function startWorker<Api>(name: 'imageWorker'): Remote<Api> {
   return wrap<Api>(new Worker(`/vendor/${name}.js`, { type: 'module' }));
 }
 

@@ -33,9 +33,11 @@ export async function buildVendorFiles(): Promise<void> {
   const options = { absWorkingDir: WORKER_DIRECTORY, outdir: VENDOR_DIRECTORY, bundle: true, minify: true };
   await Promise.all([
     build({ ...options, entryPoints: ['fileServer.ts'] }),
+    // One file, so that the worker starts after one request.
+    build({ ...options, entryPoints: ['sqliteWorker.ts'], format: 'esm' }),
     build({
       ...options,
-      entryPoints: ['sqliteWorker.ts', 'imageWorker.ts', 'pdfRenderer.ts', '../samples/createSampleSeeds.ts'],
+      entryPoints: ['imageWorker.ts', 'pdfRenderer.ts', '../samples/createSampleSeeds.ts'],
       entryNames: '[name]',
       format: 'esm',
       splitting: true,

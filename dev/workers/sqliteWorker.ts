@@ -28,7 +28,7 @@ async function installPool(): Promise<SAHPoolUtil> {
   // After a reload the previous worker can outlive its page. Installing the pool would then fail, and a failed
   // installation deletes the pool's directory.
   const [sqlite] = await Promise.all([
-    initializeSqlite(),
+    sqliteModule,
     root.getDirectoryHandle(POOL_DIRECTORY_NAME, { create: true }).then(waitUntilUnlocked),
   ]);
   const installedPool = await sqlite.installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY_NAME });
@@ -44,6 +44,7 @@ async function installPool(): Promise<SAHPoolUtil> {
 // The library warns that its other OPFS file system, which is not used here, lacks cross-origin isolation.
 Object.assign(globalThis, { sqlite3ApiConfig: { warn: console.debug } });
 
+const sqliteModule = initializeSqlite();
 let pool: SAHPoolUtil | undefined;
 let database: Database;
 
