@@ -2,7 +2,7 @@
 import { getFirstPageUri, getStoredFileUri, getThumbnailUri, joinUri } from '../files/locations';
 import type { JobHandler } from '../jobs/jobHandler';
 
-const THUMBNAIL_EDGE_PIXELS = 192;
+export const THUMBNAIL_EDGE_PIXELS = 192;
 
 export const thumbnailJob: JobHandler = {
   async runJob({ services: { files, images, pdf } }, { item, itemRowId, createTemporaryDirectory }) {

@@ -3,8 +3,7 @@ import { joinUri } from '../../core/files/locations';
 import type { Share } from '../../core/models';
 import type { FileService, ShareTargetService } from '../../core/services';
 import { useDeviceActivity } from './deviceState';
-
-const LAUNCH_SHARE_KEY = 'launchShare';
+import { LAUNCH_SHARE_KEY } from './launchShareKey';
 
 export interface BrowserShareTarget extends ShareTargetService {
   deliverShare(share: Share): void;

@@ -22,12 +22,12 @@ export function DevFrame({
 }: PropsWithChildren<{ shareTarget: BrowserShareTarget }>): ReactElement {
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   const [isPanelOpen, setIsPanelOpen] = useState(false);
-  const { isColdStart, isHandleHidden } = useDeviceSettings();
+  const isHandleHidden = useDeviceSettings((settings) => settings.isHandleHidden);
   const systemSheet = useDeviceActivity((activity) => activity.systemSheet);
 
   function sendShare(share: Share): void {
     setIsPanelOpen(false);
-    if (isColdStart) void shareTarget.restartWithShare(share);
+    if (useDeviceSettings.getState().isColdStart) void shareTarget.restartWithShare(share);
     else shareTarget.deliverShare(share);
   }
 

@@ -1,4 +1,4 @@
-// Runs an Expo CLI command on the dev project, without a request to an outside host.
+// Runs an Expo CLI command without a request to an outside host.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { dirname } from 'node:path';
@@ -13,11 +13,14 @@ const EXPO_VARIABLES = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Builds the vendor files first. Rejects when the command exits with a non-zero code. */
-export async function runExpo(cliArguments: string[], variables: Record<string, string> = {}): Promise<void> {
-  await buildVendorFiles();
+/** Rejects when the command exits with a non-zero code. */
+export async function runExpoInProject(
+  projectDirectory: string,
+  cliArguments: string[],
+  variables: Record<string, string> = {},
+): Promise<void> {
   const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
-    cwd: dirname(__dirname),
+    cwd: projectDirectory,
     env: { ...process.env, ...EXPO_VARIABLES, ...variables },
     stdio: 'inherit',
   });
@@ -27,4 +30,10 @@ export async function runExpo(cliArguments: string[], variables: Record<string, 
   process.off('SIGINT', forwardSignal).off('SIGTERM', forwardSignal);
   if (child.exitCode)
     throw new Error(`expo ${cliArguments.join(' ')} failed with exitCode=${child.exitCode}`);
+}
+
+/** Runs the command on the dev project, after building its vendor files. */
+export async function runExpo(cliArguments: string[], variables?: Record<string, string>): Promise<void> {
+  await buildVendorFiles();
+  await runExpoInProject(dirname(__dirname), cliArguments, variables);
 }
