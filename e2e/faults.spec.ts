@@ -20,12 +20,12 @@ test('a database that cannot be opened gets a screen that says so', async ({ app
 
 test('a render error gets a recovery screen', async ({ app, page, browserErrors }) => {
   const restoreFormatting = await page.evaluateHandle(() => {
-    const { toLocaleString } = Number.prototype;
+    const { getFullYear } = Date.prototype;
     const throwError = () => {
       throw new Error('Injected render error');
     };
-    Object.assign(Number.prototype, { toLocaleString: throwError });
-    return () => void Object.assign(Number.prototype, { toLocaleString });
+    Object.assign(Date.prototype, { getFullYear: throwError });
+    return () => void Object.assign(Date.prototype, { getFullYear });
   });
   await seedLibrary(app, { Kept: [] });
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
