@@ -21,6 +21,8 @@ import type { SelectableRowProps } from './SelectableRow';
 
 /** Lets the last row scroll clear of the floating button and a toast. */
 const CONTENT_STYLE = { paddingTop: 2, paddingBottom: 84 };
+/** FlashList's default on a phone. In a browser its default is twice as far. */
+const DRAW_DISTANCE = 250;
 const NO_POSITION_MAINTENANCE = { disabled: true };
 const SKELETON_WIDTHS = ['62%', '44%', '70%', '52%', '38%', '66%'] as const;
 
@@ -83,6 +85,7 @@ export function EntryList({ list, RowComponent, emptyState }: EntryListProps): R
       data={entries}
       keyExtractor={getEntryId}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={list.loadNextPage}
       onEndReachedThreshold={2}
       keyboardShouldPersistTaps="handled"
