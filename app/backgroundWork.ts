@@ -2,9 +2,9 @@
 import { AppState } from 'react-native';
 import type { CaptureFailure } from '../core/capture/itemDrafts';
 import type { CoreContext } from '../core/context';
-import { runStartupMaintenance } from '../core/jobs/jobRunner';
 import { compactIndex } from '../core/search/indexMaintenance';
 import type { Unsubscribe } from '../core/services';
+import { runStartupMaintenance } from '../core/startupMaintenance';
 import type { Runtime } from '../hooks/useRuntime';
 import { showError, showToast } from '../hooks/useToast';
 import { quoteNames } from '../utils/quoteNames';

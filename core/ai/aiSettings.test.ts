@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { FAKE_AI_KEY } from '../../dev/fakeAi';
 import { openAiTestCore } from '../../tests/ai/aiTestCore';
-import { runStartupMaintenance } from '../jobs/jobRunner';
+import { runStartupMaintenance } from '../startupMaintenance';
 import { deleteAllData } from '../storage/deleteAllData';
 import { getAiSettings, saveAiSettings } from './aiSettings';
 import { deleteApiKey, readApiKey, writeApiKey } from './keyStore';

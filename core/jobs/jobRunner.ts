@@ -1,13 +1,10 @@
 // Decides when jobs run: after each change, on reconnecting and after a retry delay. When idle, it compacts the
 // index.
 import { Mutex } from 'async-mutex';
-import { reconcileApiKey } from '../ai/aiConnection';
 import type { CoreContext } from '../context';
-import { removeStaleFiles } from '../files/cleanup';
 import { createYieldPoint } from '../scheduling';
-import { compactIndex, rebuildOutdatedIndex } from '../search/indexMaintenance';
+import { compactIndex } from '../search/indexMaintenance';
 import type { Unsubscribe } from '../services';
-import { resumeDeletion } from '../storage/deletionList';
 import { JOB_DEFINITIONS, type JobDefinition } from './jobDefinitions';
 import { RETRY_DELAY_MS, runNextJob } from './runNextJob';
 
@@ -29,14 +26,6 @@ export interface JobRunner {
 
 /** Runs the due jobs of one type. Concurrent callers take turns, each with its own options. */
 type Worker = (options: DrainOptions) => Promise<void>;
-
-/** Call once per start, after a launch share is confirmed and the inbox is ingested. */
-export async function runStartupMaintenance(context: CoreContext): Promise<void> {
-  await rebuildOutdatedIndex(context);
-  await resumeDeletion(context);
-  await removeStaleFiles(context);
-  await reconcileApiKey(context);
-}
 
 /** Any number of calls during a run of `runTask` cause one more run after it. */
 function coalesceCalls(runTask: () => Promise<void>): () => void {

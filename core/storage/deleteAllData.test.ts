@@ -11,7 +11,7 @@ import {
 import { getAiSettings, saveAiSettings } from '../ai/aiSettings';
 import { readApiKey } from '../ai/keyStore';
 import { exportArchive } from '../archive/exportArchive';
-import { runStartupMaintenance } from '../jobs/jobRunner';
+import { runStartupMaintenance } from '../startupMaintenance';
 import { getPreference } from '../preferences';
 import { addTags } from '../tags/tagItems';
 import { getDataCounts } from './dataCounts';

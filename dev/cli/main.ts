@@ -3,7 +3,7 @@ import { Console } from 'node:console';
 import { resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { openCore } from '../../core/context';
-import { runStartupMaintenance } from '../../core/jobs/jobRunner';
+import { runStartupMaintenance } from '../../core/startupMaintenance';
 import { createNodeServices } from '../node/services';
 import { createCommandRunner } from './commands';
 

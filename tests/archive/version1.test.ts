@@ -4,7 +4,7 @@ import { cpSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { importFile } from '../../core/archive/importFile';
 import { listItemIds } from '../../core/items/readItems';
-import { runStartupMaintenance } from '../../core/jobs/jobRunner';
+import { runStartupMaintenance } from '../../core/startupMaintenance';
 import { listTags } from '../../core/tags/tagRows';
 import { assertInvariants } from '../support/invariants';
 import { createTemporaryDirectory, openTestCore, type TestCore } from '../support/testCore';

@@ -6,7 +6,7 @@ import { cpSync, readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { openCore } from '../../core/context';
 import { listItemIds } from '../../core/items/readItems';
-import { runStartupMaintenance } from '../../core/jobs/jobRunner';
+import { runStartupMaintenance } from '../../core/startupMaintenance';
 import { serializeItems } from '../../dev/cli/serializeItems';
 import { createNodeServices } from '../../dev/node/services';
 import { startDriver } from '../support/driver';

@@ -9,7 +9,7 @@ import { deleteItems } from '../../core/items/deleteItems';
 import { mergeDuplicate } from '../../core/items/mergeDuplicate';
 import { moveToLibrary } from '../../core/items/moveItems';
 import { listItemIds } from '../../core/items/readItems';
-import { runStartupMaintenance } from '../../core/jobs/jobRunner';
+import { runStartupMaintenance } from '../../core/startupMaintenance';
 import type { Item } from '../../core/models';
 import { deleteAllData } from '../../core/storage/deleteAllData';
 import { addTags } from '../../core/tags/tagItems';
