@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** "plain" has no fill. */
-export type ButtonTone = 'prominent' | 'neutral' | 'confirm' | 'destructive' | 'input' | 'plain';
+type ButtonTone = 'prominent' | 'neutral' | 'confirm' | 'destructive' | 'input' | 'plain';
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;

@@ -48,7 +48,7 @@ export function TopBar({ children }: PropsWithChildren): ReactElement {
 /** The first line of a top bar. */
 export function TopBarRow({ children }: PropsWithChildren): ReactElement {
   return (
-    <Row minHeight={TOP_BAR_HEIGHT} paddingHorizontal={6}>
+    <Row minHeight={TOP_BAR_HEIGHT} flexWrap="wrap" alignContent="center" paddingHorizontal={6}>
       {children}
     </Row>
   );
@@ -59,7 +59,7 @@ export function TabHeader({ title, children }: PropsWithChildren<{ title: string
   return (
     <TopBar>
       <TopBarRow>
-        <Text variant="heading" role="heading" aria-level={1} flex={1} marginLeft={8} numberOfLines={1}>
+        <Text variant="heading" role="heading" aria-level={1} flexGrow={1} marginLeft={8}>
           {title}
         </Text>
         <Row gap={6} marginRight={6}>

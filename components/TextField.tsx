@@ -8,7 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 const INPUT_STYLE: TextStyle = {
   fontFamily: FONT_FAMILIES.body,

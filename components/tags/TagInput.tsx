@@ -1,6 +1,6 @@
 // The tag editor's field: the chosen tags, then the text that finds or creates the next one.
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, type ViewStyle } from 'react-native';
+import { PixelRatio, ScrollView, type ViewStyle } from 'react-native';
 import { CONTROL_HEIGHT, CONTROL_RADIUS } from '../../constants/layout';
 import type { Tag } from '../../core/models';
 import type { TagEditorState } from '../../hooks/useTagEditor';
@@ -40,7 +40,7 @@ export function TagInput({ editor, onTagPress, onFocus, maxLineCount = 2.5 }: Ta
           ref={scrollRef}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"
-          style={{ maxHeight: maxLineCount * CONTROL_HEIGHT }}
+          style={{ maxHeight: maxLineCount * CONTROL_HEIGHT * Math.max(1, PixelRatio.getFontScale()) }}
           contentContainerStyle={CONTENT_STYLE}
           onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
         >
