@@ -97,3 +97,16 @@ test('drops no word and no URL', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test.each([
+  '「URL」を見て',
+  'Lisez «URL» vite',
+  'Read URL…',
+  'Read *URL* now',
+  'Read **URL**.',
+  'Read _URL_ now',
+  'Run `URL`',
+])('quotes and emphasis marks are not part of the URL: %s', (template) => {
+  const url = 'https://example.com/a_b';
+  expect(parseSharedLinks(template.replace('URL', url))).toMatchObject([{ url }]);
+});

@@ -20,15 +20,36 @@ const SCHEME_PATTERN = /https?:\/\//i;
 const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]/u;
 // These end a URL in running text, also where no space follows.
 const URL_TERMINATOR_PATTERN =
-  /[\u3001\u3002\uff01\uff0c\uff1a\uff1b\uff1f\u201c\u201d\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\u00a0]/g;
+  /[«»‹›…\u3001\u3002\uff01\uff0c\uff1a\uff1b\uff1f\u201c\u201d\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\u00a0]/g;
 // No bracket, quote or final punctuation makes its end ambiguous, so it needs no link detection.
 const PLAIN_URL_PATTERN = /^[\w./:?=&%#-]+[\w/]$/;
+/** A URL that directly follows one of these quotes or emphasis marks ends at its counterpart. */
+const CLOSING_MARKS: Record<string, string> = {
+  '「': '」',
+  '『': '』',
+  '【': '】',
+  '《': '》',
+  '〈': '〉',
+  '‘': '’',
+  '*': '*',
+  _: '_',
+  '~': '~',
+  '`': '`',
+};
 const LIST_MARKER_PATTERN = /^\s*(?:\d+[.)]|[-*•])\s+/;
 const MARKDOWN_LABEL_PATTERN = /\[([^[\]]*)\]\($/;
 const OPENING_PUNCTUATION_PATTERN = /[\s:：|–—(（<[-]+["“]?$/;
 const CLOSING_PUNCTUATION_PATTERN = /^["”]?(?:[\s:|–—,，。)）>\]]|[.-](?!\S))*/;
 
 const hasWords = (text: string): boolean => WORD_CHARACTER_PATTERN.test(text);
+
+/** Cuts at the last run of `closingMark`, because "_" and "~" also occur inside URLs. */
+function cutAtClosingMark(word: string, closingMark: string | undefined): string {
+  let endIndex = closingMark === undefined ? -1 : word.lastIndexOf(closingMark);
+  if (endIndex < 0) return word;
+  while (word[endIndex - 1] === closingMark) endIndex--;
+  return word.slice(0, endIndex);
+}
 
 function findUrlRanges(line: string): UrlRange[] {
   if (!SCHEME_PATTERN.test(line)) return [];
@@ -37,7 +58,8 @@ function findUrlRanges(line: string): UrlRange[] {
   if (!/\s|[,;]https?:/i.test(spacedLine) && parseWebUrl(line)) return [{ start: 0, end: line.length }];
   const ranges: UrlRange[] = [];
   // Each scheme starts its own candidate, so that a word or a colon directly before it is not part of the URL.
-  for (const { 0: candidate, index } of spacedLine.matchAll(/https?:\/\/(?:(?![,;]https?:|\]\()\S)+/gi)) {
+  for (const { 0: word, index } of spacedLine.matchAll(/https?:\/\/(?:(?![,;]https?:|\]\()\S)+/gi)) {
+    const candidate = cutAtClosingMark(word, CLOSING_MARKS[line.charAt(index - 1)]);
     const url = PLAIN_URL_PATTERN.test(candidate) ? candidate : find(candidate, 'url')[0]?.value;
     if (url && candidate.startsWith(url) && parseWebUrl(url))
       ranges.push({ start: index, end: index + url.length });
