@@ -2,13 +2,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import type { BarcodeDrawing } from '../core/barcodes/drawBarcode';
 import type { Barcode } from '../core/models';
 import { useRuntime } from './useRuntime';
-
-export interface BarcodeDrawing {
-  svg: string;
-  aspectRatio: number;
-}
 
 /** Undefined while drawing; null when the code cannot be redrawn exactly. The encoder loads on first use. */
 export function useBarcodeDrawing(barcode: Barcode): BarcodeDrawing | null | undefined {

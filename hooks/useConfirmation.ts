@@ -1,7 +1,7 @@
 // The one question that waits for the user's yes or no.
 import { create } from 'zustand';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

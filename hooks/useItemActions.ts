@@ -18,7 +18,7 @@ import { selectEntries } from './useSelection';
 import { showToast } from './useToast';
 import type { UndoableChange } from './useUndo';
 
-export interface ItemActions {
+interface ItemActions {
   moveToLibrary(itemIds: readonly string[]): Promise<UndoableChange>;
   /** Asks first, and returns whether the user agreed. `warning` is a further sentence for the question. */
   confirmDeletion(itemIds: readonly string[], title?: string, warning?: string): Promise<boolean>;

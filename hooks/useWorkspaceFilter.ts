@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { EntryFilter, ItemKind } from '../core/models';
 import { toggleValue } from '../utils/toggleValue';
 
-export type WorkspaceFilter = Omit<EntryFilter, 'scope'>;
+type WorkspaceFilter = Omit<EntryFilter, 'scope'>;
 
 const NO_FILTERS = { tagIds: [], excludedTagIds: [], isUntagged: false, kinds: [] };
 

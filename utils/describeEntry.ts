@@ -10,10 +10,7 @@ export function getTypeLabel({ kind, uri }: Pick<Item, 'kind' | 'uri'>): string 
   return (kind === 'file' ? uri.split('.')[1]?.toUpperCase() : undefined) ?? KIND_APPEARANCES[kind].label;
 }
 
-export interface EntryDescription extends Pick<
-  Item | Bundle,
-  'title' | 'status' | 'createdAt' | 'suggestions'
-> {
+interface EntryDescription extends Pick<Item | Bundle, 'title' | 'status' | 'createdAt' | 'suggestions'> {
   typeLabel: string;
   tags: readonly Tag[];
   duplicateItemIds: readonly string[];

@@ -7,7 +7,7 @@ import { indexItemText, scheduleIndexCompaction } from '../search/searchIndex';
 import { normalizeTitle } from '../text/limits';
 import { findBundleRowIds, refreshBundles } from './refreshBundles';
 
-export interface NewBundle extends Pick<Bundle, 'id' | 'status' | 'createdAt'> {
+interface NewBundle extends Pick<Bundle, 'id' | 'status' | 'createdAt'> {
   /** Null derives the title from the members. */
   editedTitle: string | null;
 }

@@ -18,7 +18,7 @@ import { parseSharedLinks } from './parseSharedText';
 
 const CONCURRENT_COPY_COUNT = 4;
 
-export interface CaptureOptions {
+interface CaptureOptions {
   /** When the user shared, if that was earlier than now. */
   createdAt?: number;
   /** Runs in the capture's transaction, after the items are inserted. */

@@ -4,7 +4,7 @@ import mime from 'mime';
 import { getExtension } from '../files/fileNames';
 import type { SharedFile } from '../models';
 
-export interface FileType {
+interface FileType {
   kind: 'image' | 'pdf' | 'file';
   mimeType: string | null;
   /** For the stored file, so that a viewer opens a misnamed file as what it is. */

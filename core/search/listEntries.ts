@@ -22,7 +22,7 @@ export interface SearchTerm extends HighlightTerm {
   typedTerm: string;
 }
 
-export interface EntryPage {
+interface EntryPage {
   entries: Entry[];
   terms: SearchTerm[];
   nextCursor: EntryCursor | null;

@@ -8,7 +8,7 @@ import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
 import { isTagNameTooLong, normalizeTagName, TAG_SEPARATOR_PATTERN } from '../text/tagNames';
 import { formatTagTerms, TAG_COLUMNS_SQL } from './tagRows';
 
-export type RenameTagResult =
+type RenameTagResult =
   | { outcome: 'renamed'; name: string }
   /** Nothing changed. After confirmation, call `mergeTags` with this tag as the target. */
   | { outcome: 'conflict'; existingTag: Tag };

@@ -8,7 +8,7 @@ import { isTagNameTooLong, parseTagNames } from '../text/tagNames';
 import type { ItemTagRow, UndoStep } from '../undo/undoSteps';
 import { deleteTagIfUnused, findOrCreateTag } from './tagRows';
 
-export interface TagChangeResult {
+interface TagChangeResult {
   changedItemCount: number;
   undoSteps: UndoStep[];
 }

@@ -6,7 +6,7 @@ export interface TextRange {
   end: number;
 }
 
-export interface FoldedText {
+interface FoldedText {
   /** Without joiners, so that "wifi" is found in "Wi-Fi". */
   foldedText: string;
   /** The source characters that produced `foldedText[foldedIndex]`. */

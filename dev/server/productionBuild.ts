@@ -8,7 +8,7 @@ import { runExpo } from './runExpo';
 
 const OUTPUT_DIRECTORY = join(__dirname, '../dist');
 
-export interface AppServer {
+interface AppServer {
   url: string;
   close(): void;
 }

@@ -6,7 +6,7 @@ import { listTags } from '../../core/tags/tagRows';
 import { foldText, getIndexTerms, getQueryTerms } from '../../core/text/terms';
 import type { SearchLibrary, TestDocument } from './searchLibrary';
 
-export interface TestQuery extends Omit<EntryFilter, 'tagIds' | 'excludedTagIds'> {
+interface TestQuery extends Omit<EntryFilter, 'tagIds' | 'excludedTagIds'> {
   tagNames: string[];
   excludedTagNames: string[];
   sortOrder: SortOrder;

@@ -43,5 +43,3 @@ export function startDriver(dataDirectory: string) {
   killCallbacks.push(killProcess);
   return { sendCommand, killProcess, closeInput };
 }
-
-export type Driver = ReturnType<typeof startDriver>;

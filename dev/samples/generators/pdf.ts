@@ -2,7 +2,7 @@
 import { PageSizes, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import type { Field } from './svg';
 
-export interface BusinessDocument {
+interface BusinessDocument {
   business: string;
   heading: string;
   /** As #rrggbb. */
