@@ -9,7 +9,7 @@ import { type Runtime, RuntimeContext } from '../hooks/useRuntime';
 import { CaptureOverlay } from '../views/capture/CaptureOverlay';
 
 /** Rendering "Saving…" occupies the thread on which the save runs. */
-const SAVING_DELAY_MS = 150;
+const SAVING_DELAY_MS = 300;
 
 /** Not React.lazy, which holds content back for 300 ms after it has shown a fallback. */
 function useMainApp(shouldLoad: boolean): ReactElement | null {
