@@ -63,6 +63,11 @@ body,
   visibility: hidden;
 }
 
+/* While a share hides the app, the browser need not restyle every element for `inert`. */
+.dev-app [inert][style*='opacity: 0;'] {
+  content-visibility: hidden;
+}
+
 /* A phone draws no focus ring around a text field. */
 .dev-app :is(input, textarea) {
   outline: none;
