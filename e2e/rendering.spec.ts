@@ -1,7 +1,7 @@
 // What the lists render and load, counted with the benchmark's probe.
 import { installProbe } from '../bench/screens/installProbe';
 import { recordJobRenders, recordSelectionRenders } from '../bench/screens/recordRenders';
-import { createImageFile, expect, getEntryRows, openTab, test } from './support';
+import { createImageFile, expect, getEntryRows, openTab, searchWorkspace, test } from './support';
 
 const LISTS = [
   { tabName: 'Workspace', status: 'library' },
@@ -52,4 +52,11 @@ test('scrolling recycles rows and loads thumbnails, not originals', async ({ app
   const { maxMountedRowCount } = await page.evaluate(() => window.probe.scrollRows(55, 50));
   expect(maxMountedRowCount).toBeLessThan(50);
   await expect.poll(() => [...imageNames]).toEqual(['thumbnail.jpg']);
+});
+
+test('a long title with highlighted matches stays on one line', async ({ app, page }) => {
+  await app.seedItems([{ text: 'Note', title: 'Sunday soup '.repeat(12), status: 'library' }]);
+  await searchWorkspace(page, 'so');
+  await expect(page.getByTestId('search-match').first()).toBeVisible();
+  await expect(page.getByTestId('entry-title')).toHaveCSS('height', '21px');
 });

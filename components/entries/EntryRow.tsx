@@ -1,15 +1,14 @@
 // The content of a dense row: tile, title and date; type and one line of tags; then where a search matched.
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { PixelRatio, Text, View } from 'react-native';
 import { TEXT_STYLES } from '../../constants/fonts';
 import { SCREEN_PADDING, TILE_SIZE } from '../../constants/layout';
-import type { Entry } from '../../core/models';
+import type { Entry, TextSegment } from '../../core/models';
 import { type HighlightTerm, highlightText } from '../../core/text/highlight';
 import { createStyleHook } from '../../hooks/createStyleHook';
 import { useRelativeDate } from '../../hooks/useRelativeDate';
 import { describeEntry } from '../../utils/describeEntry';
 import { countFittingChips, estimateTextWidth } from '../../utils/fitChips';
-import { HighlightedText } from '../HighlightedText';
 import { Icon } from '../Icon';
 import { TagLabel } from '../tags/TagLabel';
 import { EntryTile } from './EntryTile';
@@ -38,6 +37,8 @@ const useStyles = createStyleHook((palette) => {
     title: { ...TEXT_STYLES.strong, color: palette.text, flex: 1 },
     status: { ...TEXT_STYLES.chip, color: palette.accentText },
     meta,
+    // A positioned match would be painted over the line's ellipsis.
+    match: { position: 'static', backgroundColor: palette.prominent, color: palette.text },
     typeLabel: { ...meta, maxWidth: '100%' },
     typeLabelBeforeTags: { ...meta, maxWidth: MAX_TYPE_LABEL_WIDTH, marginRight: 2 },
     bundleTitle: { ...meta, flexShrink: 1 },
@@ -67,13 +68,24 @@ export const EntryRow = memo(function EntryRow({
     lineWidth - Math.min(MAX_TYPE_LABEL_WIDTH, estimateTextWidth(typeLabel)),
   );
   const bundleTitle = entry.type === 'item' && terms.length > 0 ? entry.item.bundleTitle : null;
+  // Not HighlightedText: in a browser, Tamagui's text would wrap inside React Native's single line.
+  const renderSegments = (segments: readonly TextSegment[]): ReactNode =>
+    segments.map(({ text, isMatch }, index) =>
+      isMatch ? (
+        <Text key={index} testID="search-match" style={styles.match}>
+          {text}
+        </Text>
+      ) : (
+        text
+      ),
+    );
   return (
     <View style={styles.row}>
       <EntryTile entry={entry} />
       <View style={styles.lines}>
         <View style={styles.titleLine}>
           <Text testID="entry-title" style={styles.title} numberOfLines={1}>
-            {terms.length > 0 ? <HighlightedText segments={highlightText(title, terms)} /> : title}
+            {terms.length > 0 ? renderSegments(highlightText(title, terms)) : title}
           </Text>
           {showsStatus && status === 'queued' && <Text style={styles.status}>In queue</Text>}
           <Text style={styles.meta}>{relativeDate}</Text>
@@ -89,7 +101,7 @@ export const EntryRow = memo(function EntryRow({
         </View>
         {entry.type === 'item' && entry.snippet && (
           <Text style={styles.meta} numberOfLines={1}>
-            <HighlightedText segments={entry.snippet} />
+            {renderSegments(entry.snippet)}
           </Text>
         )}
         {bundleTitle !== null && (
