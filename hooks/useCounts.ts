@@ -6,12 +6,17 @@ import { countQueueEntries, getResultCounts, type ResultCounts } from '../core/s
 import { FOLLOWS_JOBS } from './queryClient';
 import { useRuntime } from './useRuntime';
 
+/** The previous counts stay until the next are read, so they carry the filter that they answer. */
+export interface FilterCounts extends ResultCounts {
+  filter: EntryFilter;
+}
+
 /** Pass `isEnabled` once the rows are read, so that counting never delays them. */
-export function useResultCounts(filter: EntryFilter, isEnabled: boolean): ResultCounts | undefined {
+export function useResultCounts(filter: EntryFilter, isEnabled: boolean): FilterCounts | undefined {
   const { context } = useRuntime();
   return useQuery({
     queryKey: ['resultCounts', filter],
-    queryFn: ({ signal }) => getResultCounts(context, filter, signal),
+    queryFn: async ({ signal }) => ({ ...(await getResultCounts(context, filter, signal)), filter }),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
     meta: filter.text.trim() === '' ? undefined : FOLLOWS_JOBS,

@@ -5,11 +5,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Card } from '../../components/Stack';
-import type { ResultCounts } from '../../core/search/resultCounts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useExtractionBacklog } from '../../hooks/useCounts';
+import { type FilterCounts, useExtractionBacklog } from '../../hooks/useCounts';
 import { usePreference } from '../../hooks/usePreference';
-import { clearFilters, countFilters, useWorkspaceFilter } from '../../hooks/useWorkspaceFilter';
+import { clearFilters, countFilters } from '../../hooks/useWorkspaceFilter';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 
 function NoMatches({
@@ -55,12 +54,12 @@ function NoMatches({
   );
 }
 
-export function EmptyWorkspace({ counts }: { counts: ResultCounts | undefined }): ReactElement | null {
+export function EmptyWorkspace({ counts }: { counts: FilterCounts | undefined }): ReactElement | null {
   const navigation = useAppNavigation();
-  const filter = useWorkspaceFilter();
+  if (counts?.itemCount !== 0) return null;
+  const { filter } = counts;
   const text = filter.text.trim();
   const filterCount = countFilters(filter);
-  if (!counts) return null;
   if (text !== '' || filterCount > 0)
     return <NoMatches text={text} filterCount={filterCount} queuedCount={counts.hiddenQueuedCount} />;
   if (counts.hiddenQueuedCount > 0) {

@@ -8,9 +8,9 @@ import { Toggle, ToggleTrack } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import { SCREEN_PADDING } from '../../constants/layout';
 import type { SearchTerm } from '../../core/search/listEntries';
-import type { ResultCounts } from '../../core/search/resultCounts';
+import type { FilterCounts } from '../../hooks/useCounts';
 import { usePreference } from '../../hooks/usePreference';
-import { countFilters, useWorkspaceFilter } from '../../hooks/useWorkspaceFilter';
+import { countFilters } from '../../hooks/useWorkspaceFilter';
 import { describeFallback } from '../../utils/describeFallback';
 import { formatCount, formatNumber } from '../../utils/formatCount';
 
@@ -18,13 +18,15 @@ export function ResultBar({
   counts,
   terms,
 }: {
-  counts: ResultCounts | undefined;
+  counts: FilterCounts | undefined;
   terms: readonly SearchTerm[];
 }): ReactElement {
   const [includeQueue, setIncludeQueue] = usePreference('includeQueue');
-  const isNarrowed = useWorkspaceFilter(countFilters) > 0 || terms.length > 0;
+  const isNarrowed =
+    counts !== undefined && (countFilters(counts.filter) > 0 || counts.filter.text.trim() !== '');
   // An empty result offers the queue in its own words.
-  const hiddenQueuedCount = isNarrowed && !includeQueue && counts?.itemCount ? counts.hiddenQueuedCount : 0;
+  const hiddenQueuedCount =
+    isNarrowed && !includeQueue && counts.itemCount > 0 ? counts.hiddenQueuedCount : 0;
   const fallbackMessage = describeFallback(terms);
   return (
     <Column paddingHorizontal={SCREEN_PADDING}>
