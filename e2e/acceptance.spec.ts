@@ -15,7 +15,7 @@ import {
 
 const LINK_URL = 'https://ferries.example/timetable';
 
-test('1. First launch', async ({ app, page }) => {
+test('acceptance check 1: First launch', async ({ app, page }) => {
   await expect(page.getByText('Nothing saved yet')).toBeVisible();
   await expect(page.getByTestId('queue-badge')).toHaveText('0');
   await expect(page.getByText(/sign.?in|log.?in|password/i)).toHaveCount(0);
@@ -24,7 +24,7 @@ test('1. First launch', async ({ app, page }) => {
 });
 
 // The benchmark measures the two-second limit; tests are not timed.
-test('2. Single capture', async ({ app, page }) => {
+test('acceptance check 2: Single capture', async ({ app, page }) => {
   const overlayText = await recordOverlayText(page, () =>
     app.launchWithShare({ text: LINK_URL, sourceApp: 'Browser' }),
   );
@@ -39,7 +39,7 @@ test('2. Single capture', async ({ app, page }) => {
   ]);
 });
 
-test('3. Bundling', async ({ app, page }) => {
+test('acceptance check 3: Bundling', async ({ app, page }) => {
   const images = ['beach', 'castle', 'harbour'].map((word) => createImageFile(`${word}.png`, word));
   const overlayText = await recordOverlayText(page, () =>
     app.shareFiles(createPdfFile('plan.pdf', 'Itinerary'), ...images),
@@ -58,7 +58,7 @@ test('3. Bundling', async ({ app, page }) => {
   ]);
 });
 
-test('4. Triage', async ({ app, page }) => {
+test('acceptance check 4: Triage', async ({ app, page }) => {
   await app.seedItems([{ text: 'Ferry times' }, { text: LINK_URL }, { files: [createImageFile('map.png')] }]);
   await openTab(page, 'Queue');
   const rows = getEntryRows(page);
@@ -80,7 +80,7 @@ test('4. Triage', async ({ app, page }) => {
   await expect(rows).toHaveText([/travel/, /travel/, /travel/]);
 });
 
-test('5. Swipe delete', async ({ app, page }) => {
+test('acceptance check 5: Swipe delete', async ({ app, page }) => {
   const [itemId] = await app.seedItems([{ files: [createImageFile('blurry.png', 'Out of focus')] }]);
   await app.waitForJobs();
   expect(await app.listStoredFiles()).toContain(`documents/items/${itemId}/original.png`);
@@ -94,7 +94,7 @@ test('5. Swipe delete', async ({ app, page }) => {
   expect(await app.queryRows('SELECT title FROM item')).toEqual([]);
 });
 
-test('6. Text search', async ({ app, page }) => {
+test('acceptance check 6: Text search', async ({ app, page }) => {
   await app.seedItems([
     { status: 'library', files: [createPdfFile('plumber.pdf', 'Please pay invoice 4471 within two weeks.')] },
     { status: 'library', files: [createPdfFile('roofer.pdf', 'Please pay invoice 9820 within two weeks.')] },
@@ -105,7 +105,7 @@ test('6. Text search', async ({ app, page }) => {
   await expect(getEntryRows(page)).toHaveText([/plumber\.pdf.*invoice 4471/]);
 });
 
-test('7. OCR search', async ({ app, page }) => {
+test('acceptance check 7: OCR search', async ({ app, page }) => {
   await app.seedItems([
     { status: 'library', files: [createImageFile('Screenshot 1.png', 'Now boarding at gate 12')] },
     { status: 'library', files: [createImageFile('Screenshot 2.png', 'Your parcel has arrived')] },
@@ -116,7 +116,7 @@ test('7. OCR search', async ({ app, page }) => {
   await expect(getEntryRows(page)).toHaveText([/Screenshot 1\.png.*boarding/]);
 });
 
-test('8. AI off', async ({ app, page }) => {
+test('acceptance check 8: AI off', async ({ app, page }) => {
   await recordOverlayText(page, () =>
     app.shareFiles(createPdfFile('invoice.pdf', 'Invoice for a hotel stay')),
   );
@@ -128,7 +128,7 @@ test('8. AI off', async ({ app, page }) => {
   expect(await app.listRequests()).toEqual([]);
 });
 
-test('11. Share out', async ({ app, page }) => {
+test('acceptance check 11: Share out', async ({ app, page }) => {
   const image = await createImageFile('Café receipt #2.png', 'Total 12.50');
   await app.seedItems([{ status: 'library', files: [image] }]);
   await getEntryRows(page).tap();
@@ -140,7 +140,7 @@ test('11. Share out', async ({ app, page }) => {
   expect((await app.downloadAttachment()).buffer.equals(image.buffer)).toBe(true);
 });
 
-test('12. Offline', async ({ app, page }) => {
+test('acceptance check 12: Offline', async ({ app, page }) => {
   await app.setDeviceSettings({ isOffline: true });
   expect(await recordOverlayText(page, () => app.shareText(LINK_URL))).toContain('Saved to queue');
   await app.runJobs();

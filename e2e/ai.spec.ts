@@ -43,7 +43,7 @@ test('acceptance check 9: AI suggest', async ({ app, page }) => {
   await expect(suggestedChips).toHaveCount(1);
 });
 
-test('acceptance check 10: bad key', async ({ app, page }) => {
+test('acceptance check 10: Bad key', async ({ app, page }) => {
   await selectProvider(page, 'OpenAI');
   await expect(page.getByLabel('API key')).toHaveAttribute('type', 'password');
   await page.getByLabel('API key').fill('invalid-key');
