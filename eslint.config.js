@@ -24,6 +24,10 @@ const NODE_MODULES = {
   regex: `^(node:|(${builtinModules.filter((name) => name !== 'buffer').join('|')})$)`,
   message: 'App code runs on Hermes, which has no Node modules.',
 };
+const ZOD_ROOT_MODULE = {
+  regex: '^zod$',
+  message: 'Import zod/v3. Metro does not tree-shake, and the root entry adds 500 kB to the bundle.',
+};
 const UI_MODULES = {
   regex: '^(@?react|@?expo|@tamagui|@tanstack|@shopify|zustand)',
   message: 'core/ imports no React or Expo module; declare a service in core/services.ts.',
@@ -47,7 +51,11 @@ const restrictImports = (files, patterns) => ({
 
 function createLayerConfig([layer, allowedLayers]) {
   const otherLayers = APP_DIRECTORIES.filter((name) => name !== layer && !allowedLayers.includes(name));
-  const patterns = [restrictDirectories([...otherLayers, ...TOOL_DIRECTORIES]), NODE_MODULES];
+  const patterns = [
+    restrictDirectories([...otherLayers, ...TOOL_DIRECTORIES]),
+    NODE_MODULES,
+    ZOD_ROOT_MODULE,
+  ];
   if (layer === 'core') patterns.push(UI_MODULES);
   if (['views', 'components', 'constants', 'utils'].includes(layer)) patterns.push(STATEFUL_CORE_MODULES);
   return restrictImports([`${layer}/**/*.{ts,tsx}`], patterns);

@@ -5,7 +5,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createKillRunner, type RoundResult } from '../tests/faults/killRounds';
 
 const optionsSchema = z.object({

@@ -1,5 +1,5 @@
 // Turns a model's answer into at most five valid, distinct tags.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { LIMITS } from '../models';
 import { parseJson } from '../text/parseJson';
 import { isTagNameTooLong, parseTagNames } from '../text/tagNames';

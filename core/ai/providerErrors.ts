@@ -1,5 +1,5 @@
 // Reads the providers' error responses: what failed, and how long to wait before the retry.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { AI_FAILURES, type AiFailure } from './aiResults';
 import type { EnabledProvider } from './providers';
 
@@ -28,7 +28,10 @@ const envelopeSchema = z.object({
     errorSchema,
   ),
 });
-const envelopeListSchema = z.tuple([envelopeSchema], z.unknown()).transform(([envelope]) => envelope);
+const envelopeListSchema = z
+  .tuple([envelopeSchema])
+  .rest(z.unknown())
+  .transform(([envelope]) => envelope);
 const errorBodySchema = z.union([
   envelopeSchema,
   envelopeListSchema,

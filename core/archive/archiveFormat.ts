@@ -1,5 +1,5 @@
 // Version 1 of the export format, declared once for writing and reading. See docs/data-formats.md.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import {
   BARCODE_FORMATS,
   EXTRACTION_REASONS,
@@ -28,17 +28,17 @@ export function getFileEntryName(fileName: string): string {
 const idSchema = z.string().regex(/^[0-9a-z-]{1,64}$/i);
 // The range of Date.
 const timeSchema = z.number().min(-8.64e15).max(8.64e15);
-const textSchema = z.string().overwrite(sanitizeText);
-const titleSchema = textSchema.overwrite((title) => truncateText(title, LIMITS.titleLength));
+const textSchema = z.string().transform(sanitizeText);
+const titleSchema = textSchema.transform((title) => truncateText(title, LIMITS.titleLength));
 const tagNameSchema = z
   .string()
-  .overwrite(normalizeTagName)
+  .transform(normalizeTagName)
   .refine((name) => name !== '' && !isTagNameTooLong(name));
 
 /** The fields that every version has. */
 export const archiveHeaderSchema = z.object({
   format: z.literal(ARCHIVE_FORMAT),
-  version: z.int().positive(),
+  version: z.number().int().safe().positive(),
 });
 
 const tagRecordSchema = z.object({
@@ -53,10 +53,10 @@ const tagRecordSchema = z.object({
 export const manifestSchema = archiveHeaderSchema.extend({
   /** Equal in all parts of one export. */
   exportedAt: timeSchema,
-  partNumber: z.int().positive(),
-  partCount: z.int().positive().max(10_000),
+  partNumber: z.number().int().safe().positive(),
+  partCount: z.number().int().safe().positive().max(10_000),
   /** The files that are too large for any part, and lie beside the parts. */
-  externalFiles: z.array(z.object({ name: z.string(), sizeBytes: z.int().nonnegative() })),
+  externalFiles: z.array(z.object({ name: z.string(), sizeBytes: z.number().int().safe().nonnegative() })),
   tags: z.array(tagRecordSchema).refine((tags) => new Set(tags.map(({ id }) => id)).size === tags.length),
 });
 
@@ -65,8 +65,8 @@ const fileRecordSchema = z.discriminatedUnion('location', [
   z.object({
     location: z.literal('external'),
     name: z.string(),
-    sizeBytes: z.int().nonnegative(),
-    crc32: z.uint32(),
+    sizeBytes: z.number().int().safe().nonnegative(),
+    crc32: z.number().int().min(0).max(0xffffffff),
   }),
 ]);
 
@@ -75,6 +75,7 @@ export const itemRecordSchema = z
     id: idSchema,
     /** The item's row id, which is its key in the newest and oldest orders. */
     sortKey: z
+      .number()
       .int()
       .min(1)
       .max(2 ** 44),
@@ -82,13 +83,13 @@ export const itemRecordSchema = z
     status: z.enum(ITEM_STATUSES),
     title: titleSchema,
     isTitleEdited: z.boolean(),
-    note: textSchema.overwrite((note) => truncateText(note, LIMITS.noteLength)),
+    note: textSchema.transform((note) => truncateText(note, LIMITS.noteLength)),
     url: textSchema.nullable(),
     /** Null for a link, for shared text and for a file that was missing. */
     file: fileRecordSchema.nullable(),
     fileExtension: z.string().nullable(),
     mimeType: textSchema.nullable(),
-    sizeBytes: z.int().nonnegative().nullable(),
+    sizeBytes: z.number().int().safe().nonnegative().nullable(),
     sourceApp: textSchema.nullable(),
     createdAt: timeSchema,
     reviewedAt: timeSchema.nullable(),
@@ -103,8 +104,10 @@ export const itemRecordSchema = z
       .nullable(),
     tags: z
       .array(z.object({ name: tagNameSchema, origin: z.enum(TAG_ORIGINS) }))
-      .overwrite((tags) => tags.slice(0, LIMITS.tagsPerItem)),
-    suggestions: z.array(z.object({ name: tagNameSchema, confidence: z.number(), isPending: z.boolean() })),
+      .transform((tags) => tags.slice(0, LIMITS.tagsPerItem)),
+    suggestions: z.array(
+      z.object({ name: tagNameSchema, confidence: z.number().finite(), isPending: z.boolean() }),
+    ),
     extractionState: z.enum(EXTRACTION_STATES),
     extractionReason: z.enum(EXTRACTION_REASONS).nullable(),
     barcodes: z.array(

@@ -1,7 +1,7 @@
 // Reads the manifest and the item records of an export, or refuses the file with its cause.
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { concatBytes } from '@noble/hashes/utils.js';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 import type { ZipArchive, ZipEntry } from '../zip/zipReader';
 import {
   ARCHIVE_VERSION,

@@ -1,5 +1,5 @@
 // Reads the CSV exports of Pocket, Raindrop and Instapaper, and any other table with a URL column.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { parseJson } from '../text/parseJson';
 import { parseTagNames } from '../text/tagNames';
 import { type BookmarkSource, createLineError, type RawBookmark } from './bookmarkSource';

@@ -1,6 +1,6 @@
 // The files that the iOS share extension writes. targets/share/InboxFormat.swift declares the same keys.
 import { utf8toString } from '@exodus/bytes/utf8.js';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { FileService } from '../services';
 
 export const STAGING_DIRECTORY_NAME = 'staging';
@@ -12,7 +12,7 @@ export const TAG_SNAPSHOT_FILE_NAME = 'tags.json';
 export const manifestSchema = z.object({
   version: z.literal(1),
   id: z.string(),
-  createdAt: z.int().nonnegative(),
+  createdAt: z.number().int().safe().nonnegative(),
   subject: z.string().optional(),
   entries: z.array(
     z.union([

@@ -1,7 +1,7 @@
 // The driver's commands. Each validates its fields and calls core/.
 import { basename, resolve } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { saveAiSettings } from '../../core/ai/aiSettings';
 import { testAiKey } from '../../core/ai/testAiKey';
 import { exportArchive } from '../../core/archive/exportArchive';
@@ -44,7 +44,10 @@ function defineCommand<Shape extends z.ZodRawShape>(
   const schema = z.object(shape);
   return (fields) => {
     const result = schema.safeParse(fields);
-    if (!result.success) throw new Error(z.prettifyError(result.error));
+    if (!result.success)
+      throw new Error(
+        result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '),
+      );
     return runCommand(result.data);
   };
 }
@@ -133,7 +136,7 @@ function createCommands(context: CoreContext, network: FakeNetwork): Record<stri
     testAiKey: () => testAiKey(context, { skipRetryDelays: true }),
     stubHttp: defineCommand(
       {
-        status: z.int().min(200).max(599),
+        status: z.number().int().safe().min(200).max(599),
         headers: z.record(z.string(), z.string()).default({}),
         bodyBase64: z.string().default(''),
       },
@@ -167,7 +170,7 @@ export function createCommandRunner(
 ): (line: string) => Promise<object> {
   const commands = new Map(Object.entries(createCommands(context, network)));
   return async (line) => {
-    const { command, ...fields } = z.looseObject({ command: z.string() }).parse(JSON.parse(line));
+    const { command, ...fields } = z.object({ command: z.string() }).passthrough().parse(JSON.parse(line));
     const runCommand = commands.get(command);
     if (!runCommand)
       throw new Error(`Unknown command=${command}; expected one of ${[...commands.keys()].join(', ')}`);

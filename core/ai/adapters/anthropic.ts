@@ -1,5 +1,5 @@
 // Anthropic's Messages format.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ProviderAdapter } from './providerAdapter';
 import { textBlocksSchema } from './textBlocks';
 

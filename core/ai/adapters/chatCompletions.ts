@@ -1,5 +1,5 @@
 // The Chat Completions format: OpenAI, and the compatible servers behind a custom base URL.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { AiConnection } from '../providers';
 import type { ProviderAdapter, ProviderRequest, RequestContent } from './providerAdapter';
 import { textBlocksSchema } from './textBlocks';
@@ -8,7 +8,7 @@ const choiceSchema = z.object({
   message: z.object({ content: z.union([z.string(), textBlocksSchema]), refusal: z.string().nullish() }),
   finish_reason: z.string().nullish(),
 });
-const responseSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
+const responseSchema = z.object({ choices: z.tuple([choiceSchema]).rest(z.unknown()) });
 
 function readAnswerText(body: unknown): string | undefined {
   const choice = responseSchema.safeParse(body).data?.choices[0];

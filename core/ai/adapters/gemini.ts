@@ -1,5 +1,5 @@
 // Gemini's generateContent format.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { ProviderAdapter } from './providerAdapter';
 
 const MODELS_URL = 'https://generativelanguage.googleapis.com/v1/models';
@@ -11,7 +11,7 @@ const candidateSchema = z.object({
 });
 const responseSchema = z.object({
   promptFeedback: z.object({ blockReason: z.null().optional() }).optional(),
-  candidates: z.tuple([candidateSchema], z.unknown()),
+  candidates: z.tuple([candidateSchema]).rest(z.unknown()),
 });
 
 export const geminiAdapter: ProviderAdapter = {

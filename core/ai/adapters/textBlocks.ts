@@ -1,5 +1,5 @@
 // The list of typed content blocks that Anthropic and some OpenAI-compatible servers return.
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Parses to the joined text of the blocks with type "text". */
 export const textBlocksSchema = z

@@ -1,6 +1,6 @@
 // A Wallet pass: its visible fields and its barcode.
 import JSON5 from 'json5';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { type Barcode, type BarcodeFormat, LIMITS } from '../../models';
 import { type ContentCollector, ExtractionStopError } from '../contentCollector';
 import type { DocumentPackage } from './documentPackage';
@@ -34,13 +34,15 @@ const barcodeSchema = z.object({
   messageEncoding: textSchema,
   altText: textSchema,
 });
-const passSchema = z.looseObject({
-  organizationName: textSchema,
-  description: textSchema,
-  logoText: textSchema,
-  barcodes: z.array(barcodeSchema).catch([]),
-  barcode: barcodeSchema.nullable().catch(null),
-});
+const passSchema = z
+  .object({
+    organizationName: textSchema,
+    description: textSchema,
+    logoText: textSchema,
+    barcodes: z.array(barcodeSchema).catch([]),
+    barcode: barcodeSchema.nullable().catch(null),
+  })
+  .passthrough();
 
 async function readWholePart(documentPackage: DocumentPackage, name: string): Promise<string> {
   let text = '';
