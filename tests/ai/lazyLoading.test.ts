@@ -1,5 +1,5 @@
 // The AI modules that screens import must not evaluate zod or axios at start.
-test.each(['zod', 'axios'])('%s loads only with the AI client', (libraryName) => {
+test.each(['zod/v3', 'axios'])('%s loads only with the AI client', (libraryName) => {
   jest.resetModules();
   const loadLibrary = jest.fn(() => jest.requireActual(libraryName));
   jest.doMock(libraryName, loadLibrary);
