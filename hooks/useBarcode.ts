@@ -1,9 +1,9 @@
 // What showing a barcode to a scanner needs: the redrawn symbol and a bright display.
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
 import type { BarcodeDrawing } from '../core/barcodes/drawBarcode';
 import type { Barcode } from '../core/models';
+import { useAppStateListener } from './useAppStateListener';
 import { useRuntime } from './useRuntime';
 
 /** Undefined while drawing; null when the code cannot be redrawn exactly. The encoder loads on first use. */
@@ -18,15 +18,14 @@ export function useBarcodeDrawing(barcode: Barcode): BarcodeDrawing | null | und
 /** Full brightness while the component is mounted and the app is in front. */
 export function useFullBrightness(): void {
   const { hardware } = useRuntime().services;
+  // The code still scans at the user's own brightness, so a refusal is not reported.
+  const setBrightness = useCallback(
+    (isFull: boolean): void => void hardware.setFullBrightness(isFull).catch(() => undefined),
+    [hardware],
+  );
+  useAppStateListener((state) => setBrightness(state === 'active'));
   useEffect(() => {
-    // The code still scans at the user's own brightness, so a refusal is not reported.
-    const setBrightness = (isFull: boolean): void =>
-      void hardware.setFullBrightness(isFull).catch(() => undefined);
     setBrightness(true);
-    const subscription = AppState.addEventListener('change', (state) => setBrightness(state === 'active'));
-    return () => {
-      subscription.remove();
-      setBrightness(false);
-    };
-  }, [hardware]);
+    return () => setBrightness(false);
+  }, [setBrightness]);
 }

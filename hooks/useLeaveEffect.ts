@@ -1,6 +1,6 @@
 // Runs a callback at the last moments at which typed text can still be saved.
 import { useEffect, useEffectEvent } from 'react';
-import { AppState } from 'react-native';
+import { useAppStateListener } from './useAppStateListener';
 
 export function useUnmountEffect(onUnmount: () => void): void {
   const handleUnmount = useEffectEvent(onUnmount);
@@ -10,11 +10,7 @@ export function useUnmountEffect(onUnmount: () => void): void {
 /** Calls `onLeave` on unmount, and when the app goes to the background, where the system may end it. */
 export function useLeaveEffect(onLeave: () => void): void {
   useUnmountEffect(onLeave);
-  const handleBackground = useEffectEvent(onLeave);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') handleBackground();
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateListener((state) => {
+    if (state === 'background') onLeave();
+  });
 }

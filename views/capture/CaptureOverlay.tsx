@@ -1,6 +1,6 @@
 // The small sheet over the source app. It confirms only after the commit, and leaves only after it.
 import { type ReactElement, useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, AppState, Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '../../components/Backdrop';
 import { SlideIn } from '../../components/SlideIn';
@@ -8,6 +8,7 @@ import { Column } from '../../components/Stack';
 import { TagEditor } from '../../components/tags/TagEditor';
 import { ABSOLUTE_FILL, OVERLAY_DISMISS_DELAY_MS, SCREEN_PADDING } from '../../constants/layout';
 import { useIsScreenReaderEnabled } from '../../hooks/useAccessibility';
+import { useAppStateListener } from '../../hooks/useAppStateListener';
 import { useBackButton } from '../../hooks/useBackButton';
 import { type CaptureSession, dismissCapture, isFullySaved } from '../../hooks/useCaptures';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -52,12 +53,7 @@ export function CaptureOverlay({ session }: { session: CaptureSession }): ReactE
 
   // After Home or Recents, the next launch must show the app and not this overlay.
   const [isInBackground, setIsInBackground] = useState(false);
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setIsInBackground(state === 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
+  useAppStateListener((state) => setIsInBackground(state === 'background'));
   useEffect(() => {
     if (isSaved && isInBackground) dismissCapture(session.id);
   }, [isSaved, isInBackground, session.id]);
