@@ -17,10 +17,10 @@ import { useOpenEntry } from '../../hooks/useAppNavigation';
 import { useEntry } from '../../hooks/useEntries';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useItemActions } from '../../hooks/useItemActions';
+import { useRelativeDate } from '../../hooks/useRelativeDate';
 import type { ReviewSession } from '../../hooks/useReviewSession';
 import { useTagEditor } from '../../hooks/useTagEditor';
 import { describeEntry } from '../../utils/describeEntry';
-import { formatRelativeDate } from '../../utils/formatDate';
 import { EntryPreview } from './EntryPreview';
 
 const CAPTION_HEIGHT = 96;
@@ -28,6 +28,7 @@ const CAPTION_HEIGHT = 96;
 function EntryContent({ entry, height }: { entry: Entry; height: number }): ReactElement {
   const openEntry = useOpenEntry();
   const { title, typeLabel, createdAt, duplicateItemIds } = describeEntry(entry);
+  const relativeDate = useRelativeDate(createdAt);
   return (
     <>
       <DuplicateNotice duplicateItemIds={duplicateItemIds} itemCount={entry.itemIds.length} />
@@ -37,9 +38,7 @@ function EntryContent({ entry, height }: { entry: Entry; height: number }): Reac
           {title}
         </Text>
         <Text variant="meta" textAlign="center" numberOfLines={2}>
-          {[typeLabel, formatRelativeDate(createdAt), entry.type === 'item' && entry.item.note]
-            .filter(Boolean)
-            .join(' · ')}
+          {[typeLabel, relativeDate, entry.type === 'item' && entry.item.note].filter(Boolean).join(' · ')}
         </Text>
       </Touchable>
     </>
