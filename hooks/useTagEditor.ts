@@ -9,10 +9,11 @@ import {
   isTagNameTooLong,
   normalizeTagName,
   parseTagNames,
+  TAG_LENGTH_MESSAGE,
   TAG_SEPARATOR_PATTERN,
 } from '../core/text/tagNames';
 import { describeError } from '../utils/describeError';
-import { describeTagLimits, TAG_LENGTH_MESSAGE } from '../utils/describeTagLimits';
+import { describeTagLimits } from '../utils/describeTagLimits';
 import { quoteNames } from '../utils/quoteNames';
 import { useRuntime } from './useRuntime';
 import type { UndoableChange } from './useUndo';

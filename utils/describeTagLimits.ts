@@ -2,10 +2,9 @@
 import { LIMITS } from '../core/models';
 import type { AddTagsResult } from '../core/tags/tagItems';
 import { truncateText } from '../core/text/limits';
+import { TAG_LENGTH_MESSAGE } from '../core/text/tagNames';
 import { formatCount } from './formatCount';
 import { quoteNames } from './quoteNames';
-
-export const TAG_LENGTH_MESSAGE = `A tag can be up to ${LIMITS.tagNameLength} characters.`;
 
 /** Null when every tag was applied. */
 export function describeTagLimits(

@@ -3,9 +3,14 @@ import { commitChange, type CoreContext } from '../context';
 import type { SqlSession } from '../db/database';
 import { findRowIds } from '../db/rowIds';
 import { UserFacingError } from '../errors';
-import { LIMITS, type Tag, type TagColor } from '../models';
+import type { Tag, TagColor } from '../models';
 import { indexItemTags, scheduleIndexCompaction } from '../search/searchIndex';
-import { isTagNameTooLong, normalizeTagName, TAG_SEPARATOR_PATTERN } from '../text/tagNames';
+import {
+  isTagNameTooLong,
+  normalizeTagName,
+  TAG_LENGTH_MESSAGE,
+  TAG_SEPARATOR_PATTERN,
+} from '../text/tagNames';
 import { formatTagTerms, TAG_COLUMNS_SQL } from './tagRows';
 
 type RenameTagResult =
@@ -21,8 +26,7 @@ export async function renameTag(
   const name = normalizeTagName(typedName);
   if (name === '') throw new UserFacingError('Give the tag a name.');
   if (TAG_SEPARATOR_PATTERN.test(name)) throw new UserFacingError('A tag name can’t contain a comma.');
-  if (isTagNameTooLong(name))
-    throw new UserFacingError(`A tag can be up to ${LIMITS.tagNameLength} characters.`);
+  if (isTagNameTooLong(name)) throw new UserFacingError(TAG_LENGTH_MESSAGE);
   return commitChange(context, async (sql): Promise<RenameTagResult> => {
     const existingTag = await sql.queryRow<Tag>(
       `SELECT ${TAG_COLUMNS_SQL} FROM tag WHERE name = ? AND uuid <> ?`,

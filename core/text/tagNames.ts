@@ -24,6 +24,8 @@ export function parseTagNames(text: string): string[] {
   return [...new Set(typedNames.map(normalizeTagName))].filter((name) => name !== '');
 }
 
+export const TAG_LENGTH_MESSAGE = `A tag can be up to ${LIMITS.tagNameLength} characters.`;
+
 export function isTagNameTooLong(name: string): boolean {
   return countCodePoints(name) > LIMITS.tagNameLength;
 }

@@ -10,12 +10,11 @@ import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { CONTROL_HEIGHT, FLEX_FILL } from '../../constants/layout';
 import { type CountedTag, TAG_COLORS } from '../../core/models';
-import { isTagNameTooLong, normalizeTagName } from '../../core/text/tagNames';
+import { isTagNameTooLong, normalizeTagName, TAG_LENGTH_MESSAGE } from '../../core/text/tagNames';
 import { requestConfirmation } from '../../hooks/useConfirmation';
 import { useTagColors } from '../../hooks/usePalette';
 import { useTagActions } from '../../hooks/useTags';
 import { describeError } from '../../utils/describeError';
-import { TAG_LENGTH_MESSAGE } from '../../utils/describeTagLimits';
 import { MergeTargetSheet } from './MergeTargetSheet';
 
 function ColorPicker({ tag }: { tag: CountedTag }): ReactElement {
